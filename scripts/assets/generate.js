@@ -1,0 +1,9 @@
+import { generateArt } from './art.js';
+import { generateCities } from './cities.js';
+import { generateDemoImages } from './demoImages.js';
+import { generateFonts } from './fonts.js';
+
+await generateFonts();
+await generateCities();
+await generateArt();
+await generateDemoImages();
