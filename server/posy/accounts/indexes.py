@@ -1,0 +1,3 @@
+from django.db import models
+
+DISCOVER_INDEXES: list[models.Index] = []

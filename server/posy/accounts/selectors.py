@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from posy.accounts.models import Block, User, UserState
+
+
+def filter_visible_users(queryset: QuerySet[User], viewer: User) -> QuerySet[User]:
+    """Keep the verified, unsuspended members who share no block with `viewer`."""
+    return (
+        queryset.filter(state=UserState.VERIFIED)
+        .filter(Q(suspended_until=None) | Q(suspended_until__lte=timezone.now()))
+        .exclude(id__in=Block.objects.filter(blocker=viewer).values("blocked_id"))
+        .exclude(id__in=Block.objects.filter(blocked=viewer).values("blocker_id"))
+    )
+
+
+def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
+    """Return the ids of the members who block, or are blocked by, `user_id`."""
+    pairs = Block.objects.filter(Q(blocker_id=user_id) | Q(blocked_id=user_id))
+    return {
+        blocked_id if blocker_id == user_id else blocker_id
+        for blocker_id, blocked_id in pairs.values_list("blocker_id", "blocked_id")
+    }

@@ -1,0 +1,21 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True
+
+
+class BlockedTerm(BaseModel):
+    """`term` is stored as `blocked_terms.normalize_term` returns it."""
+
+    term = models.CharField(max_length=100, unique=True)
+
+    def __str__(self) -> str:
+        return self.term
