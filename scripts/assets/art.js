@@ -44,7 +44,7 @@ const EMOJI_NAMES = {
   outdoors: 'camping',
   party: 'party-popper',
   pause: 'crescent-moon',
-  people: 'women-holding-hands',
+  people: 'woman-raising-hand-medium',
   pin: 'round-pushpin',
   poll: 'bar-chart',
   prohibited: 'prohibited',
@@ -66,12 +66,17 @@ const EMOJI_NAMES = {
 
 async function renderBlurredTile(portrait) {
   // sharp composites after it blurs, so the portrait is flattened first.
-  const flattened = await renderPortrait(portrait, BLURRED_TILE_WIDTH).png().toBuffer();
+  const flattened = await renderPortrait(portrait, BLURRED_TILE_WIDTH)
+    .png()
+    .toBuffer();
   return sharp(flattened).blur(BLUR_SIGMA);
 }
 
 async function writeWebp(name, image, quality) {
-  await writeAsset(`${OUTPUT_DIRECTORY}/${name}.webp`, await image.webp({ quality }).toBuffer());
+  await writeAsset(
+    `${OUTPUT_DIRECTORY}/${name}.webp`,
+    await image.webp({ quality }).toBuffer(),
+  );
 }
 
 export async function generateArt() {
@@ -79,7 +84,15 @@ export async function generateArt() {
     await writeWebp(key, renderEmoji(emojiName, EMOJI_SIZE), 85);
   }
   for (const [index, portrait] of WELCOME_PORTRAITS.entries()) {
-    await writeWebp(`welcome${index + 1}`, renderPortrait(portrait, PORTRAIT_WIDTH), 85);
-    await writeWebp(`blurred${index + 1}`, await renderBlurredTile(portrait), 95);
+    await writeWebp(
+      `welcome${index + 1}`,
+      renderPortrait(portrait, PORTRAIT_WIDTH),
+      85,
+    );
+    await writeWebp(
+      `blurred${index + 1}`,
+      await renderBlurredTile(portrait),
+      95,
+    );
   }
 }

@@ -14,8 +14,8 @@ function roundCoordinate(degrees) {
 function selectCities() {
   const citiesByLabel = new Map();
   const candidates = allCities
-    .filter((city) => city.population > MIN_POPULATION)
-    .filter((city) => !EXCLUDED_FEATURE_CODES.includes(city.featureCode))
+    .filter(city => city.population > MIN_POPULATION)
+    .filter(city => !EXCLUDED_FEATURE_CODES.includes(city.featureCode))
     .sort((first, second) => second.population - first.population);
   for (const city of candidates) {
     // The app labels a city by name and country, so only the largest of namesakes is kept.
@@ -31,12 +31,22 @@ export async function generateCities() {
   const cities = selectCities();
   const rows = cities.map(({ name, country, loc }) => {
     const [lng, lat] = loc.coordinates;
-    return JSON.stringify([name, country, roundCoordinate(lat), roundCoordinate(lng)]);
+    return JSON.stringify([
+      name,
+      country,
+      roundCoordinate(lat),
+      roundCoordinate(lng),
+    ]);
   });
   await writeAsset('src/assets/cities.json', `[\n  ${rows.join(',\n  ')}\n]\n`);
 
   const regionNames = new Intl.DisplayNames('en', { type: 'region' });
-  const countryCodes = [...new Set(cities.map((city) => city.country))].sort();
-  const countries = Object.fromEntries(countryCodes.map((code) => [code, regionNames.of(code)]));
-  await writeAsset('src/assets/countries.json', `${JSON.stringify(countries, null, 2)}\n`);
+  const countryCodes = [...new Set(cities.map(city => city.country))].sort();
+  const countries = Object.fromEntries(
+    countryCodes.map(code => [code, regionNames.of(code)]),
+  );
+  await writeAsset(
+    'src/assets/countries.json',
+    `${JSON.stringify(countries, null, 2)}\n`,
+  );
 }

@@ -38,7 +38,9 @@ async function writeJpeg(name, image) {
 }
 
 async function renderIdCard() {
-  const photo = await renderPortrait(WELCOME_PORTRAITS[3], 240).png().toBuffer();
+  const photo = await renderPortrait(WELCOME_PORTRAITS[3], 240)
+    .png()
+    .toBuffer();
   const card = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="640" font-family="sans-serif">
     <rect width="960" height="640" fill="#E9E4EE"/>
     <rect x="50" y="50" width="860" height="540" rx="36" fill="#FFFFFF"/>
@@ -51,7 +53,9 @@ async function renderIdCard() {
     </g>
     <text x="380" y="500" font-size="34" font-weight="700" fill="#B3261E">NOT A REAL DOCUMENT</text>
   </svg>`;
-  return sharp(Buffer.from(card)).composite([{ input: photo, left: 96, top: 216 }]);
+  return sharp(Buffer.from(card)).composite([
+    { input: photo, left: 96, top: 216 },
+  ]);
 }
 
 export async function generateDemoImages() {
@@ -60,7 +64,9 @@ export async function generateDemoImages() {
     await writeJpeg(`portrait-${formatNumber(index)}`, image);
   }
   for (const [index, [emojiName, gradient]] of SCENES.entries()) {
-    const emoji = await renderEmoji(emojiName, SCENE_EMOJI_SIZE).png().toBuffer();
+    const emoji = await renderEmoji(emojiName, SCENE_EMOJI_SIZE)
+      .png()
+      .toBuffer();
     const image = composeOnGradient(emoji, { gradient, width: PHOTO_WIDTH });
     await writeJpeg(`scene-${formatNumber(index)}`, image);
   }

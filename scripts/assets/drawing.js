@@ -36,7 +36,15 @@ export function renderEmoji(name, size) {
 }
 
 export function renderPortrait(portrait, width) {
-  const { head, face, skin, clothing, hairColor = 'a55728', accessory, gradient } = portrait;
+  const {
+    head,
+    face,
+    skin,
+    clothing,
+    hairColor = 'a55728',
+    accessory,
+    gradient,
+  } = portrait;
   const avatar = createAvatar(openPeeps, {
     head: [head],
     face: [face],
