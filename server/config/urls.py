@@ -1,6 +1,8 @@
 from django.urls import include, path
 
 urlpatterns = [
+    # First, because its /me view extends that of accounts with DELETE.
+    path("", include("posy.moderation.urls")),
     path("", include("posy.common.urls")),
     path("", include("posy.media.urls")),
     path("", include("posy.accounts.urls")),
@@ -9,7 +11,6 @@ urlpatterns = [
     path("", include("posy.billing.urls")),
     path("", include("posy.discovery.urls")),
     path("", include("posy.plans.urls")),
-    path("", include("posy.moderation.urls")),
 ]
 
 handler404 = "posy.common.views.respond_not_found"

@@ -14,8 +14,9 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
 
+DATABASE_URL = env.str("DATABASE_URL", default="postgres://localhost/posy")
 DATABASES = connections.build_database_settings(
-    env.str("DATABASE_URL", default="postgres://localhost/posy"),
+    DATABASE_URL,
     pool_size=env.int("DATABASE_POOL_SIZE", default=10),
 )
 
@@ -29,7 +30,7 @@ else:
     RATE_LIMIT_STORAGE_URL = "memory://"
 
 # Every test login arrives from one client address.
-DISABLED_RATE_LIMIT_SCOPES = env.list("DISABLED_RATE_LIMIT_SCOPES", default=["email_code_client"])
+DISABLED_RATE_LIMIT_SCOPES = ["email_code_client", "console_sign_in_client"]
 
 # The identity provider in dev/routes/identity.py is served by this server itself.
 IDENTITY_PROVIDER_URL = f"http://127.0.0.1:{env.int('PORT', default=8000)}/dev/identity"

@@ -44,7 +44,6 @@ class HealthView(APIView):
         return Response(checks, status=200 if all(checks.values()) else 503)
 
 
-
 def respond_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
     return JsonResponse(NotFoundError("No route matches the path.").to_body(), status=404)
 

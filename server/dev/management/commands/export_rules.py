@@ -13,7 +13,9 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         rules = {
-            "limits": {name.lower(): value for name, value in vars(limits).items() if name.isupper()},
+            "limits": {
+                name.lower(): value for name, value in vars(limits).items() if name.isupper()
+            },
             "interest_groups": INTEREST_GROUPS,
             "vibes": Vibe.values,
             "languages": LANGUAGES,
