@@ -1,0 +1,141 @@
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import F, QuerySet
+from django.utils import timezone
+
+from posy.accounts.models import User
+from posy.chat.audience import Audience, get_audience
+from posy.chat.models import Channel, ChannelKind, ChannelMember
+from posy.chat.selectors import get_active_memberships, get_membership_for_user
+from posy.common.realtime import publish_event
+
+
+def publish_channel_update(user_ids: Iterable[UUID], channel_id: UUID) -> None:
+    publish_event(user_ids, "channel_update", {"channel_id": channel_id})
+
+
+def create_channel(channel: Channel, users: list[User]) -> Channel:
+    with transaction.atomic():
+        channel.save()
+        ChannelMember.objects.bulk_create(
+            ChannelMember(channel=channel, user=user) for user in users
+        )
+        publish_channel_update([user.id for user in users], channel.id)
+    return channel
+
+
+def create_direct_channel(*, user_a: User, user_b: User) -> Channel:
+    return create_channel(Channel(kind=ChannelKind.DIRECT), [user_a, user_b])
+
+
+def create_group_channel(
+    *,
+    plan_id: UUID,
+    host: User,
+    title: str,
+    category: str,
+    starts_at: datetime | None,
+    read_only_at: datetime | None,
+) -> Channel:
+    channel = Channel(
+        kind=ChannelKind.GROUP,
+        plan_id=plan_id,
+        host=host,
+        title=title,
+        category=category,
+        starts_at=starts_at,
+        read_only_at=read_only_at,
+    )
+    return create_channel(channel, [host])
+
+
+@transaction.atomic
+def update_group_channel(
+    *,
+    channel_id: UUID,
+    host_id: UUID,
+    title: str,
+    category: str,
+    starts_at: datetime | None,
+    read_only_at: datetime | None,
+) -> None:
+    audience = get_audience(channel_id, lock=True)
+    Channel.objects.filter(id=channel_id).update(
+        host_id=host_id,
+        title=title,
+        category=category,
+        starts_at=starts_at,
+        read_only_at=read_only_at,
+    )
+    publish_channel_update(audience.member_ids, channel_id)
+
+
+@transaction.atomic
+def add_channel_member(*, channel_id: UUID, user: User) -> None:
+    """Give `user` the whole history, with nothing unread. Does nothing for a member."""
+    audience = get_audience(channel_id, lock=True)
+    if user.id in audience.member_ids:
+        return
+    membership = ChannelMember(
+        channel_id=channel_id,
+        user=user,
+        last_read_sequence=audience.channel.last_sequence,
+        created_at=timezone.now(),
+    )
+    ChannelMember.objects.bulk_create(
+        [membership],
+        update_conflicts=True,
+        unique_fields=["channel", "user"],
+        update_fields=["last_read_sequence", "left_at_sequence", "created_at"],
+    )
+    publish_channel_update([*audience.member_ids, user.id], channel_id)
+
+
+def end_memberships(audience: Audience, user_ids: list[UUID]) -> None:
+    channel = audience.channel
+    ChannelMember.objects.filter(channel=channel, user_id__in=user_ids).update(
+        left_at_sequence=channel.last_sequence
+    )
+    publish_event(user_ids, "channel_removed", {"channel_id": channel.id})
+    publish_channel_update(set(audience.member_ids) - set(user_ids), channel.id)
+
+
+@transaction.atomic
+def remove_channel_member(*, channel_id: UUID, user_id: UUID) -> None:
+    audience = get_audience(channel_id, lock=True)
+    if user_id in audience.member_ids:
+        end_memberships(audience, [user_id])
+
+
+@transaction.atomic
+def close_direct_channel(*, channel_id: UUID) -> None:
+    """End the access of both members. The messages stay, so that either can report them."""
+    audience = get_audience(channel_id, lock=True)
+    end_memberships(audience, audience.member_ids)
+
+
+def set_channel_muted(*, channel_id: UUID, user: User, is_muted: bool) -> None:
+    membership = get_membership_for_user(channel_id=channel_id, user=user)
+    membership.is_muted = is_muted
+    membership.save(update_fields=["is_muted"])
+    publish_channel_update([user.id], channel_id)
+
+
+def reset_histories(memberships: QuerySet[ChannelMember]) -> None:
+    """Make the devices behind `memberships` discard their cached copy of each chat."""
+    for user_id, channel_id in memberships.values_list("user_id", "channel_id"):
+        publish_channel_update([user_id], channel_id)
+    memberships.update(history_version=F("history_version") + 1)
+
+
+@transaction.atomic
+def reset_shared_histories(*, user_id: UUID, other_user_id: UUID) -> None:
+    """Call after a block or unblock, which changes the old messages that the two may see."""
+    for viewer_id, author_id in [(user_id, other_user_id), (other_user_id, user_id)]:
+        channel_ids = ChannelMember.objects.filter(user_id=author_id).values("channel_id")
+        reset_histories(
+            get_active_memberships().filter(user_id=viewer_id, channel_id__in=channel_ids)
+        )

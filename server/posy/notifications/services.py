@@ -1,0 +1,38 @@
+from collections.abc import Iterable, Mapping
+from uuid import UUID
+
+from django.db import transaction
+
+from posy.accounts.models import SessionToken, User
+from posy.notifications.backends import Notification, get_push_backend
+from posy.notifications.models import DeviceToken, NotificationPreferences
+from posy.notifications.selectors import get_opted_out_user_ids
+
+
+def send_notification(
+    *, user_ids: Iterable[UUID], category: str, kind: str, payload: Mapping[str, str]
+) -> None:
+    """Notify, after commit, those of `user_ids` who have not switched `category` off."""
+    candidate_ids = list(user_ids)
+    opted_out_ids = get_opted_out_user_ids(user_ids=candidate_ids, category=category)
+    recipient_ids = [user_id for user_id in candidate_ids if user_id not in opted_out_ids]
+    if recipient_ids:
+        notification = Notification(category, kind, payload)
+        # robust: a failing backend is logged and does not fail the committed request.
+        transaction.on_commit(
+            lambda: get_push_backend().send(recipient_ids, notification), robust=True
+        )
+
+
+def update_preferences(*, user: User, changes: Mapping[str, bool]) -> NotificationPreferences:
+    preferences, _ = NotificationPreferences.objects.update_or_create(user=user, defaults=changes)
+    return preferences
+
+
+@transaction.atomic
+def register_device(*, session: SessionToken, token: str, platform: str) -> None:
+    """Bind `token` to `session`, replacing the session's earlier token and the token's owner."""
+    DeviceToken.objects.filter(session=session).exclude(token=token).delete()
+    DeviceToken.objects.update_or_create(
+        token=token, defaults={"session": session, "user_id": session.user_id, "platform": platform}
+    )
