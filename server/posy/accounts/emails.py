@@ -9,6 +9,10 @@ TRANSLATIONS: dict[str, dict[str, str]] = json.loads(
 )
 
 
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
 def send_code_email(*, email: str, code: str, language: str) -> None:
     text = TRANSLATIONS[language]
     direction = "rtl" if language == "ar" else "ltr"

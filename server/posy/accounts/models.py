@@ -27,7 +27,8 @@ class UserState(models.TextChoices):
 class User(BaseModel):
     """A member. Discover scans this table by index only, so it has no often-written column."""
 
-    email = models.EmailField(null=True, unique=True)
+    # Null when Apple or Google gave no trusted address, and after deletion.
+    email = models.EmailField(null=True, unique=True)  # noqa: DJ001
     # Never `suspended`: a suspension is `suspended_until`, so it ends without a job.
     state = models.CharField(max_length=16, choices=UserState.choices, default=UserState.ONBOARDING)
     first_name = models.TextField(blank=True)
@@ -125,6 +126,51 @@ class SessionToken(BaseModel):
         return str(self.id)
 
 
+class EmailCodePurpose(models.TextChoices):
+    SIGN_IN = "sign_in"
+    DELETE_ACCOUNT = "delete_account"
+
+
+class EmailCode(BaseModel):
+    email = models.EmailField()
+    purpose = models.CharField(max_length=16, choices=EmailCodePurpose.choices)
+    code_hash = models.CharField(max_length=128)
+    expires_at = models.DateTimeField(db_index=True)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["email", "purpose"], name="one_code_per_email")
+        ]
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class IdentityProvider(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class ProviderIdentity(BaseModel):
+    """An Apple or Google account that signs in to `user`."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="provider_identities")
+    provider = models.CharField(max_length=8, choices=IdentityProvider.choices)
+    subject = models.CharField(max_length=255)
+    # Apple only: the two values that revoking the sign-in at account deletion requires.
+    client_id = models.CharField(max_length=255, blank=True)
+    refresh_token = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["provider", "subject"], name="one_user_per_subject")
+        ]
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
 class Photo(BaseModel):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="photos")
     media = models.OneToOneField(MediaFile, on_delete=models.CASCADE)
@@ -133,6 +179,11 @@ class Photo(BaseModel):
 
     class Meta:
         ordering = ["order"]
+        indexes = [
+            models.Index(
+                fields=["created_at"], condition=Q(is_approved=False), name="unapproved_photos"
+            )
+        ]
 
     def __str__(self) -> str:
         return str(self.id)

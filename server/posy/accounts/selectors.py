@@ -4,6 +4,7 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from posy.accounts.models import Block, User, UserState
+from posy.common.errors import NotFoundError
 
 
 def filter_visible_users(queryset: QuerySet[User], viewer: User) -> QuerySet[User]:
@@ -23,3 +24,21 @@ def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
         blocked_id if blocker_id == user_id else blocker_id
         for blocker_id, blocked_id in pairs.values_list("blocker_id", "blocked_id")
     }
+
+
+def get_profile_for_user(*, user_id: UUID, viewer: User) -> User:
+    if user_id == viewer.id:
+        return viewer
+    profile = filter_visible_users(User.objects.filter(id=user_id), viewer).first()
+    if profile is None:
+        raise NotFoundError(f"user_id={user_id} does not exist.")
+    return profile
+
+
+def lock_user(user_id: UUID) -> User:
+    """Reload and lock a member's row, which serializes the changes to her account."""
+    # NO KEY UPDATE does not block inserts of rows that reference the member.
+    user = User.objects.select_for_update(no_key=True).get(id=user_id)
+    if user.state == UserState.DELETED:
+        raise NotFoundError(f"user_id={user_id} is deleted.")
+    return user

@@ -48,7 +48,7 @@ def process_image(source: IO[bytes]) -> ProcessedImage:
 
 def _decode_full_size(source: IO[bytes]) -> Image.Image:
     with Image.open(source, formats=ACCEPTED_FORMATS) as original:
-        if original.width * original.height > limits.PHOTO_MAX_PIXELS:
+        if original.width * original.height > limits.PHOTO_PIXELS:
             raise _build_pixel_limit_error()
         # Draft mode makes libjpeg decode at 1/2, 1/4 or 1/8 scale. Other formats ignore it.
         original.draft(None, _get_scaled_size(original, FULL_MAX_EDGE))
@@ -60,9 +60,7 @@ def _decode_full_size(source: IO[bytes]) -> Image.Image:
 
 
 def _build_pixel_limit_error() -> ApiError:
-    return ApiError(
-        "image_too_large", f"Pixel count exceeds {limits.PHOTO_MAX_PIXELS}.", status=413
-    )
+    return ApiError("image_too_large", f"Pixel count exceeds {limits.PHOTO_PIXELS}.", status=413)
 
 
 def _get_scaled_size(image: Image.Image, max_edge: int) -> tuple[int, int]:

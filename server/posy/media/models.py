@@ -1,4 +1,5 @@
 from django.db import models
+from django.db.models import Q
 
 from posy.common.models import BaseModel
 
@@ -8,6 +9,9 @@ class MediaKind(models.TextChoices):
     SELFIE = "selfie"
     ID_DOCUMENT = "id_document"
     VOICE = "voice"
+
+
+VERIFICATION_KINDS = (MediaKind.SELFIE, MediaKind.ID_DOCUMENT)
 
 
 class MediaFile(BaseModel):
@@ -21,6 +25,13 @@ class MediaFile(BaseModel):
     height = models.PositiveIntegerField(null=True)
     duration_ms = models.PositiveIntegerField(null=True)
     is_attached = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["created_at"], condition=Q(is_attached=False), name="unattached_media"
+            )
+        ]
 
     def __str__(self) -> str:
         return f"{self.kind} {self.id}"

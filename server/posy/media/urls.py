@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from posy.media import views
+
+urlpatterns = [
+    path("media", views.UploadView.as_view()),
+    path("media/<uuid:media_id>/<slug:variant>", views.download_media),
+]

@@ -38,7 +38,7 @@ def process_voice_note(source: IO[bytes]) -> ProcessedVoiceNote:
     duration_ms = round(audio.info.length * 1000)
     if duration_ms == 0:
         raise ApiError("unsupported_audio", "file has no audio track with a duration.")
-    max_duration_ms = limits.VOICE_MAX_SECONDS * 1000 + DURATION_TOLERANCE_MS
+    max_duration_ms = limits.VOICE_SECONDS * 1000 + DURATION_TOLERANCE_MS
     if duration_ms > max_duration_ms:
         raise ApiError("voice_too_long", f"duration_ms={duration_ms} exceeds {max_duration_ms}.")
     return ProcessedVoiceNote(audio=buffer.getvalue(), duration_ms=duration_ms)
