@@ -58,6 +58,8 @@ module.exports = defineConfig([
     files: ['*.config.js', 'scripts/**', 'e2e/**', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
+  // The asset generator has its own package.json, which npm ci does not install.
+  { files: ['scripts/assets/**'], rules: { 'import/no-unresolved': 'off' } },
   // Playwright's `use` fixture callback is not React's `use` hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -1,0 +1,7 @@
+import { Text } from './Text';
+
+export function SectionTitle(props) {
+  return (
+    <Text role="heading" variant="overline" color="textSecondary" {...props} />
+  );
+}

@@ -1,0 +1,2 @@
+export { createStyles, useTheme } from './ThemeContext';
+export { durations, opacity, radius, sizes, spacing } from './tokens';

@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Welcome', component: () => null, stages: ['signedOut'] }];

@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Chats', component: () => null, isTab: true }];

@@ -1,0 +1,61 @@
+import { getAuthToken } from '../../services/api/client';
+import {
+  connectRealtime,
+  subscribe,
+  verifyConnection,
+} from '../../services/realtime';
+import { onReconnect } from '../../store/connectivityStore';
+import {
+  applyReadEvent,
+  dropChannel,
+  refreshChannel,
+  refreshChannels,
+} from './store/channelActions';
+import { flushOutbox } from './store/outboxActions';
+import { receiveMessage } from './store/receiveMessage';
+import { cancelRetries } from './store/retries';
+import { useTypingStore } from './store/useTypingStore';
+
+const EVENT_HANDLERS = {
+  connected() {
+    refreshChannels();
+    flushOutbox();
+  },
+  disconnected() {
+    cancelRetries();
+    useTypingStore.getState().clearTypists();
+  },
+  message({ message }) {
+    useTypingStore
+      .getState()
+      .removeTypist({ channelId: message.channelId, userId: message.sender?.id });
+    receiveMessage(message);
+  },
+  message_update: ({ message }) => receiveMessage(message),
+  typing: event => useTypingStore.getState().addTypist(event),
+  read: applyReadEvent,
+  channel_update: ({ channelId }) => refreshChannel(channelId),
+  channel_removed({ channelId }) {
+    dropChannel(channelId);
+    // A response in flight may still hold the chat; this request runs after it.
+    refreshChannel(channelId);
+  },
+  user_unavailable: () => refreshChannels(),
+};
+
+/** Opens the WebSocket that every feature shares, and keeps the chat stores in step with it. */
+export function startSync({ services, stage }) {
+  if (stage === 'restricted') {
+    return () => {};
+  }
+  const stopFunctions = [
+    connectRealtime({ apiUrl: services.config.apiUrl, token: getAuthToken() }),
+    onReconnect(verifyConnection),
+    ...Object.entries(EVENT_HANDLERS).map(([eventType, handler]) =>
+      subscribe(eventType, handler),
+    ),
+  ];
+  // Without a socket yet, this gives the restored entries their retry icon.
+  flushOutbox();
+  return () => stopFunctions.forEach(stop => stop());
+}

@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Discover', component: () => null, isTab: true }];

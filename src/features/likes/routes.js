@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Likes', component: () => null, isTab: true }];

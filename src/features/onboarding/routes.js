@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Onboarding', component: () => null, stages: ['onboarding'] }, { name: 'Verification', component: () => null, stages: ['onboarding','rejected','member'], survivesStageChange: true }];

@@ -1,0 +1,1 @@
+export const routes = [{ name: 'Profile', component: () => null, isTab: true }];

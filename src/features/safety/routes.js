@@ -1,0 +1,3 @@
+export const routes = [
+  { name: 'Restricted', component: () => null, stages: ['restricted'] },
+];

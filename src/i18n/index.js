@@ -1,0 +1,35 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { getLocales } from 'react-native-localize';
+
+import { DEFAULT_LANGUAGE, getLanguage } from './languages';
+
+const localeBackend = {
+  type: 'backend',
+  read: (code, namespace, callback) => callback(null, getLanguage(code).load()),
+};
+
+/** The first of the phone's preferred languages that the app has. */
+export function getDeviceLanguage() {
+  const locale = getLocales().find(({ languageCode }) =>
+    getLanguage(languageCode),
+  );
+  return locale?.languageCode ?? DEFAULT_LANGUAGE;
+}
+
+export const i18n = createInstance();
+
+i18n
+  .use(localeBackend)
+  .use(initReactI18next)
+  .init({
+    lng: DEFAULT_LANGUAGE,
+    fallbackLng: DEFAULT_LANGUAGE,
+    initAsync: false,
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+    react: { useSuspense: false },
+  });

@@ -1,0 +1,63 @@
+import { logOut } from '../services/api/auth';
+import { onApiError, setAuthToken } from '../services/api/client';
+import { fetchMe, updateMe } from '../services/api/me';
+import { getServices } from '../services/registry';
+import { logError } from '../utils/logger';
+import { createPersistedStore, resetMemberStores } from './createStore';
+
+export const useSessionStore = createPersistedStore(
+  (set, get) => ({
+    token: null,
+    user: null,
+
+    signIn: ({ token, user }) => set({ token, user }),
+
+    setUser: user => set({ user }),
+
+    refreshUser: async () => {
+      const user = await fetchMe();
+      set({ user });
+      return user;
+    },
+
+    updateUser: async changes => {
+      const user = await updateMe(changes);
+      set({ user });
+      return user;
+    },
+
+    // The phone is cleared without waiting for the server, so that it works offline.
+    signOut: async () => {
+      logOut().catch(logError);
+      await get().clearSession();
+    },
+
+    clearSession: async () => {
+      resetMemberStores();
+      const { CachedImage, notifications } = getServices();
+      await Promise.all([
+        notifications.cancelAll(),
+        CachedImage.clearCache(),
+      ]).catch(logError);
+    },
+  }),
+  {
+    name: 'session',
+    kind: 'userData',
+    version: 1,
+    partialize: ({ token, user }) => ({ token, user }),
+  },
+);
+
+useSessionStore.subscribe(({ token }) => setAuthToken(token));
+
+onApiError(error => {
+  const { token, clearSession } = useSessionStore.getState();
+  if (error.status === 401 && token) {
+    clearSession();
+  }
+});
+
+export function useCurrentUser() {
+  return useSessionStore(state => state.user);
+}

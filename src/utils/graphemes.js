@@ -1,0 +1,2 @@
+// Hermes has no Intl.Segmenter.
+export { countGraphemes } from 'unicode-segmenter/grapheme';
