@@ -1,0 +1,200 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db import models
+from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery, Value
+from django.db.models.functions import Coalesce
+from django.utils import timezone
+
+from posy.accounts.models import Block, User
+from posy.accounts.selectors import filter_visible_users
+from posy.common.errors import ApiError, NotFoundError
+from posy.common.geo_queries import build_bounding_box, build_distance_km
+from posy.discovery.models import Match, MatchState, Swipe, SwipeAction
+from posy.plans.models import (
+    ACTIVE_STATUSES,
+    PAST_DELAY,
+    PENDING_STATUSES,
+    MemberStatus,
+    Plan,
+    PlanMember,
+    PlanState,
+)
+
+CARD_AVATAR_COUNT = 3
+# Vibe groups have no start, and sort after every meetup.
+VIBE_GROUP_SORT_TIME = datetime(9000, 1, 1, tzinfo=UTC)
+
+
+class MyPlansTab(models.TextChoices):
+    HOSTING = "hosting"
+    JOINED = "joined"
+    PAST = "past"
+    UPCOMING = "upcoming"
+
+
+def get_plan_for_user(*, plan_id: UUID, user: User, lock: bool = False) -> Plan:
+    plans = _get_readable_plans(user)
+    return _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
+
+
+def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> Plan:
+    plans = Plan.objects.filter(host=host)
+    return _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
+
+
+def get_plan_detail(*, plan_id: UUID, user: User) -> Plan:
+    """Return the Plan with the annotations that `PlanDetailSerializer` reads."""
+    hosted_plans = Plan.objects.filter(host=OuterRef("host"), vibe_mode=False, cancelled_at=None)
+    blocked_attendees = PlanMember.objects.filter(
+        plan=OuterRef("id"),
+        status=MemberStatus.APPROVED,
+        user__in=Block.objects.filter(blocker=user).values("blocked_id"),
+    )
+    waitlist = PlanMember.objects.filter(plan=OuterRef("id"), status=MemberStatus.WAITLISTED)
+    plans = _add_viewer_fields(_get_readable_plans(user), user, member_limit=None).annotate(
+        hosted_count=_count_rows(hosted_plans, "host"),
+        has_blocked_member=Exists(blocked_attendees),
+        waitlist_ids=ArraySubquery(waitlist.order_by("updated_at", "id").values("user_id")),
+    )
+    return _get_plan(plans, plan_id)
+
+
+def get_nearby_plans(*, user: User, vibe_mode: bool, radius_km: int) -> QuerySet[Plan]:
+    """Return the joinable Plans within `radius_km`, annotated with `distance`."""
+    if user.lat is None or user.lng is None:
+        raise ApiError("location_required", f"user_id={user.id} has no location.", status=409)
+    plans = (
+        Plan.objects.filter(vibe_mode=vibe_mode, cancelled_at=None)
+        .filter(build_bounding_box(user.lat, user.lng, radius_km), _is_user_visible("host", user))
+        .annotate(distance=build_distance_km(user.lat, user.lng))
+        .filter(distance__lte=radius_km)
+    )
+    if not vibe_mode:
+        plans = plans.filter(starts_at__gt=timezone.now())
+    return _add_viewer_fields(plans, user, member_limit=CARD_AVATAR_COUNT)
+
+
+def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
+    """Return one tab of My Plans, annotated with `sort_time`."""
+    is_approved = Q(memberships__status=MemberStatus.APPROVED)
+    is_pending = Q(memberships__status__in=PENDING_STATUSES)
+    is_joinable = Q(vibe_mode=True) | Q(starts_at__gt=timezone.now())
+    is_closed = _is_closed()
+    conditions: dict[str, Q] = {
+        MyPlansTab.HOSTING: Q(host=user) & ~is_closed,
+        MyPlansTab.JOINED: ~Q(host=user) & ~is_closed & (is_approved | is_pending & is_joinable),
+        MyPlansTab.PAST: is_approved & is_closed,
+        MyPlansTab.UPCOMING: is_approved & Q(cancelled_at=None, starts_at__gt=timezone.now()),
+    }
+    plans = Plan.objects.filter(Q(memberships__user=user) & conditions[tab]).annotate(
+        sort_time=Coalesce("starts_at", "cancelled_at", Value(VIBE_GROUP_SORT_TIME))
+    )
+    return _add_viewer_fields(plans, user, member_limit=CARD_AVATAR_COUNT)
+
+
+def get_join_requests(*, plan_id: UUID, host: User) -> QuerySet[PlanMember]:
+    plan = get_plan_for_host(plan_id=plan_id, host=host)
+    return plan.memberships.filter(
+        _is_user_visible("user", host), status=MemberStatus.REQUESTED
+    ).select_related("user")
+
+
+def get_people_met(*, plan_id: UUID, user: User) -> QuerySet[User]:
+    """Return the other members of a past Plan, with `is_liked` and `direct_channel_id`."""
+    attended_plans = Plan.objects.filter(
+        memberships__user=user, memberships__status=MemberStatus.APPROVED
+    )
+    plan = _get_plan(attended_plans, plan_id)
+    if plan.state != PlanState.PAST:
+        raise ApiError("plan_not_past", f"plan_id={plan.id} has state={plan.state}.", status=409)
+
+    attendees = User.objects.filter(
+        plan_memberships__plan=plan, plan_memberships__status=MemberStatus.APPROVED
+    ).exclude(id=user.id)
+    likes = Swipe.objects.filter(from_user=user, to_user=OuterRef("id"), action=SwipeAction.LIKE)
+    matches = Match.objects.filter(
+        Q(user_a=user, user_b=OuterRef("id")) | Q(user_a=OuterRef("id"), user_b=user),
+        state=MatchState.ACTIVE,
+    )
+    return (
+        filter_visible_users(attendees, user)
+        .annotate(is_liked=Exists(likes), direct_channel_id=Subquery(matches.values("channel_id")))
+        .order_by("plan_memberships__updated_at")
+    )
+
+
+def get_shared_plans(*, user: User, other_user: User) -> QuerySet[Plan]:
+    """Return the Plans that are not over and in which both members hold a seat."""
+    return (
+        Plan.objects.filter(~_is_closed())
+        .filter(memberships__user=user, memberships__status=MemberStatus.APPROVED)
+        .filter(memberships__user=other_user, memberships__status=MemberStatus.APPROVED)
+        .order_by("starts_at", "id")
+    )
+
+
+def can_attend_plan(*, plan: Plan, user: User) -> bool:
+    """Return whether `user` is verified and blocked by none of the approved members."""
+    blocking_attendees = plan.memberships.filter(
+        status=MemberStatus.APPROVED, user__blocks_made__blocked=user
+    )
+    return user.is_verified and not blocking_attendees.exists()
+
+
+def _get_plan(plans: QuerySet[Plan], plan_id: UUID) -> Plan:
+    try:
+        return plans.get(id=plan_id)
+    except Plan.DoesNotExist as error:
+        raise NotFoundError(f"plan_id={plan_id} does not exist.") from error
+
+
+def _get_readable_plans(user: User) -> QuerySet[Plan]:
+    # A block ends the membership, so a membership outlasts only a host's sanction or deletion.
+    memberships = PlanMember.objects.filter(
+        plan=OuterRef("id"), user=user, status__in=ACTIVE_STATUSES
+    )
+    return Plan.objects.filter(_is_user_visible("host", user) | Exists(memberships))
+
+
+def _is_user_visible(field_name: str, viewer: User) -> Exists:
+    return Exists(filter_visible_users(User.objects.filter(id=OuterRef(field_name)), viewer))
+
+
+def _is_closed() -> Q:
+    """The SQL form of `Plan.is_closed`."""
+    cutoff = timezone.now() - PAST_DELAY
+    return (
+        Q(cancelled_at__isnull=False)
+        | Q(ends_at__lte=cutoff)
+        | Q(ends_at=None, starts_at__lte=cutoff)
+    )
+
+
+def _add_viewer_fields(
+    plans: QuerySet[Plan], viewer: User, *, member_limit: int | None
+) -> QuerySet[Plan]:
+    own_membership = PlanMember.objects.filter(plan=OuterRef("id"), user=viewer)
+    requests = PlanMember.objects.filter(
+        plan=OuterRef("id"), plan__host=viewer, status=MemberStatus.REQUESTED
+    ).filter(_is_user_visible("user", viewer))
+    visible_memberships = (
+        PlanMember.objects.filter(_is_user_visible("user", viewer), status=MemberStatus.APPROVED)
+        .select_related("user")
+        .only("plan_id", "role", "is_confirmed", "user__first_name", "user__public_photo_ids")
+        # "host" sorts before "member".
+        .order_by("role", "updated_at")
+    )
+    return plans.annotate(
+        my_status=Subquery(own_membership.values("status")),
+        is_confirmed=Exists(own_membership.filter(is_confirmed=True)),
+        request_count=_count_rows(requests, "plan"),
+    ).prefetch_related(
+        Prefetch("memberships", visible_memberships[:member_limit], to_attr="visible_memberships")
+    )
+
+
+def _count_rows(queryset: QuerySet, group_field: str) -> Coalesce:
+    counts = queryset.order_by().values(group_field).annotate(row_count=Count("id"))
+    return Coalesce(Subquery(counts.values("row_count")), 0)

@@ -1,0 +1,196 @@
+from typing import cast
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import BasePermission
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from posy.common.pagination import CURSOR_PARAMETER, get_page_serializer, paginate
+from posy.common.permissions import CanBrowse, IsVerified
+from posy.common.requests import MemberRequest
+from posy.common.validation import get_query_params, parse_input
+from posy.plans import selectors, services
+from posy.plans.filters import PlanFilter
+from posy.plans.models import Plan
+from posy.plans.serializers import (
+    JoinRequestSerializer,
+    MyPlansQuerySerializer,
+    NewPlanSerializer,
+    PersonMetSerializer,
+    PlanChangesSerializer,
+    PlanDetailSerializer,
+    PlanQuerySerializer,
+    PlanSerializer,
+)
+
+PLAN_PAGE_SIZE = 20
+
+
+def render_plan(request: MemberRequest, plan_id: UUID, status: int = 200) -> Response:
+    plan = selectors.get_plan_detail(plan_id=plan_id, user=request.user)
+    return Response(PlanDetailSerializer(plan, context={"viewer": request.user}).data, status)
+
+
+def render_plan_page(
+    request: MemberRequest, plans: QuerySet[Plan], ordering: tuple[str, ...]
+) -> Response:
+    rows, cursor = paginate(request, plans, ordering=ordering, page_size=PLAN_PAGE_SIZE)
+    serializer = PlanSerializer(rows, many=True, context={"viewer": request.user})
+    return Response({"results": serializer.data, "next": cursor})
+
+
+class PlanView(APIView):
+    """A member in review may read Plans. Every write needs a verified account."""
+
+    def get_permissions(self) -> list[BasePermission]:
+        return [CanBrowse() if self.request.method == "GET" else IsVerified()]
+
+
+class PlanListView(PlanView):
+    @extend_schema(
+        operation_id="listPlans",
+        parameters=[PlanQuerySerializer, CURSOR_PARAMETER],
+        responses=get_page_serializer(PlanSerializer),
+    )
+    def get(self, request: MemberRequest) -> Response:
+        """List upcoming meetups by start time, or Vibe groups by distance."""
+        query = parse_input(PlanQuerySerializer, get_query_params(request))
+        plans = selectors.get_nearby_plans(
+            user=request.user, vibe_mode=query["vibe_mode"], radius_km=query["radius_km"]
+        )
+        ordering = ("distance", "id") if query["vibe_mode"] else ("starts_at", "id")
+        return render_plan_page(request, PlanFilter(query, plans).qs, ordering)
+
+    @extend_schema(
+        operation_id="createPlan",
+        request=NewPlanSerializer,
+        responses={201: PlanDetailSerializer, 200: PlanDetailSerializer},
+    )
+    def post(self, request: MemberRequest) -> Response:
+        """Create a Plan. A repeated `clientId` returns the existing one with 200."""
+        data = parse_input(NewPlanSerializer, request.data)
+        plan, is_created = services.create_plan(
+            host=request.user,
+            client_id=data.pop("client_id"),
+            copied_plan_id=data.pop("copied_plan_id", None),
+            direct_channel_id=data.pop("direct_channel_id", None),
+            draft=cast(services.PlanDraft, data),
+        )
+        return render_plan(request, plan.id, 201 if is_created else 200)
+
+
+class MyPlansView(PlanView):
+    @extend_schema(
+        operation_id="listMyPlans",
+        parameters=[MyPlansQuerySerializer, CURSOR_PARAMETER],
+        responses=get_page_serializer(PlanSerializer),
+    )
+    def get(self, request: MemberRequest) -> Response:
+        tab = parse_input(MyPlansQuerySerializer, get_query_params(request))["tab"]
+        ordering = ("-sort_time" if tab == selectors.MyPlansTab.PAST else "sort_time", "id")
+        return render_plan_page(
+            request, selectors.get_my_plans(user=request.user, tab=tab), ordering
+        )
+
+
+class PlanDetailView(PlanView):
+    @extend_schema(operation_id="getPlan", responses=PlanDetailSerializer)
+    def get(self, request: MemberRequest, plan_id: UUID) -> Response:
+        return render_plan(request, plan_id)
+
+    @extend_schema(
+        operation_id="updatePlan", request=PlanChangesSerializer, responses=PlanDetailSerializer
+    )
+    def patch(self, request: MemberRequest, plan_id: UUID) -> Response:
+        data = parse_input(PlanChangesSerializer, request.data, partial=True)
+        changes = cast(services.PlanChanges, data)
+        services.update_plan(host=request.user, plan_id=plan_id, changes=changes)
+        return render_plan(request, plan_id)
+
+
+class CancelPlanView(PlanView):
+    @extend_schema(operation_id="cancelPlan", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID) -> Response:
+        services.cancel_plan(host=request.user, plan_id=plan_id)
+        return render_plan(request, plan_id)
+
+
+class JoinPlanView(PlanView):
+    @extend_schema(operation_id="joinPlan", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID) -> Response:
+        services.join_plan(user=request.user, plan_id=plan_id)
+        return render_plan(request, plan_id)
+
+
+class WaitlistView(PlanView):
+    @extend_schema(operation_id="joinWaitlist", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID) -> Response:
+        services.join_waitlist(user=request.user, plan_id=plan_id)
+        return render_plan(request, plan_id)
+
+
+class LeavePlanView(PlanView):
+    @extend_schema(operation_id="leavePlan", request=None, responses={204: None})
+    def post(self, request: MemberRequest, plan_id: UUID) -> Response:
+        """Give up a seat, a request, a waitlist position or an invitation."""
+        services.leave_plan(user=request.user, plan_id=plan_id)
+        return Response(status=204)
+
+
+class ConfirmAttendanceView(PlanView):
+    @extend_schema(operation_id="confirmAttendance", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID) -> Response:
+        services.confirm_attendance(user=request.user, plan_id=plan_id)
+        return render_plan(request, plan_id)
+
+
+class JoinRequestListView(PlanView):
+    @extend_schema(
+        operation_id="listJoinRequests",
+        parameters=[CURSOR_PARAMETER],
+        responses=get_page_serializer(JoinRequestSerializer),
+    )
+    def get(self, request: MemberRequest, plan_id: UUID) -> Response:
+        requests = selectors.get_join_requests(plan_id=plan_id, host=request.user)
+        rows, cursor = paginate(request, requests, ordering=("updated_at", "id"))
+        serializer = JoinRequestSerializer(rows, many=True, context={"viewer": request.user})
+        return Response({"results": serializer.data, "next": cursor})
+
+
+class ApproveJoinRequestView(PlanView):
+    @extend_schema(operation_id="approveJoinRequest", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
+        services.approve_join_request(host=request.user, plan_id=plan_id, user_id=user_id)
+        return render_plan(request, plan_id)
+
+
+class DeclineJoinRequestView(PlanView):
+    @extend_schema(operation_id="declineJoinRequest", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
+        services.decline_join_request(host=request.user, plan_id=plan_id, user_id=user_id)
+        return render_plan(request, plan_id)
+
+
+class PlanMemberView(PlanView):
+    @extend_schema(operation_id="removePlanMember", responses=PlanDetailSerializer)
+    def delete(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
+        services.remove_member(host=request.user, plan_id=plan_id, user_id=user_id)
+        return render_plan(request, plan_id)
+
+
+class PeopleMetView(PlanView):
+    @extend_schema(operation_id="listPeopleMet", responses=get_page_serializer(PersonMetSerializer))
+    def get(self, request: MemberRequest, plan_id: UUID) -> Response:
+        """List the other members of a past Plan. Capacity bounds them to one page."""
+        people = selectors.get_people_met(plan_id=plan_id, user=request.user)
+        serializer = PersonMetSerializer(people, many=True, context={"viewer": request.user})
+        return Response({"results": serializer.data, "next": None})
+
+
+class ApplyPlanPollView(PlanView):
+    @extend_schema(operation_id="applyPlanPoll", request=None, responses=PlanDetailSerializer)
+    def post(self, request: MemberRequest, plan_id: UUID, poll_id: UUID) -> Response:
+        services.apply_plan_poll(host=request.user, plan_id=plan_id, poll_id=poll_id)
+        return render_plan(request, plan_id)
