@@ -1,0 +1,8 @@
+<div class="field grow">
+  <label for="{{ field.id_for_label }}">{{ field.label }}</label>
+  {{ field }}
+  {% if field.help_text %}
+    <p class="caption" id="{{ field.auto_id }}_helptext">{{ field.help_text }}</p>
+  {% endif %}
+  {{ field.errors }}
+</div>
