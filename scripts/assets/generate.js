@@ -1,3 +1,4 @@
+import { generateAppIcons } from './appIcons.js';
 import { generateArt } from './art.js';
 import { generateCities } from './cities.js';
 import { generateDemoImages } from './demoImages.js';
@@ -6,4 +7,5 @@ import { generateFonts } from './fonts.js';
 await generateFonts();
 await generateCities();
 await generateArt();
+await generateAppIcons();
 await generateDemoImages();
