@@ -1,1 +1,3 @@
-export const routes = [{ name: 'Likes', component: () => null, isTab: true }];
+import { LikesScreen } from './screens/LikesScreen';
+
+export const routes = [{ name: 'Likes', component: LikesScreen, isTab: true }];

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Text } from '../../../components/common';
+import { createStyles, spacing } from '../../../constants/theme';
+import { joinDetails } from '../../../i18n/format';
+import { useCurrentUser } from '../../../store/sessionStore';
+import { undoLastPass } from '../store/swipeActions';
+import { useDeckStore } from '../store/useDeckStore';
+
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+export function DiscoverHeader({
+  remainingSwipeCount,
+  isFiltered,
+  onOpenFilters,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { cityName, isPremium } = useCurrentUser();
+  const canUndo = useDeckStore(state => state.lastPassedProfile !== null);
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="undo"
+        label={t('discover.undo')}
+        disabled={!canUndo}
+        onPress={undoLastPass}
+      />
+      <View style={styles.titles}>
+        <Text
+          variant="title"
+          role="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
+          {t('tabs.discover')}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={2}
+        >
+          {joinDetails([
+            cityName,
+            isPremium
+              ? t('subscription.benefits.swipes')
+              : t('discover.swipesLeft', { count: remainingSwipeCount }),
+          ])}
+        </Text>
+      </View>
+      <IconButton
+        icon="tune-variant"
+        label={t('discover.filters.title')}
+        variant={isFiltered ? 'tint' : 'outline'}
+        onPress={onOpenFilters}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, Text } from '../../../components/common';
+import {
+  createStyles,
+  durations,
+  spacing,
+  useTheme,
+} from '../../../constants/theme';
+import { formatList } from '../../../i18n/format';
+import { navigate } from '../../../navigation/navigationRef';
+import { useServices } from '../../../services/ServicesContext';
+import { useCurrentUser } from '../../../store/sessionStore';
+import { useMatchStore } from '../store/useMatchStore';
+import { MatchPhotos } from './MatchPhotos';
+
+const MAX_NAMED_INTEREST_COUNT = 3;
+
+function MatchDialog({ match, onHidden }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const { Gradient, haptics } = useServices();
+  const { photos } = useCurrentUser();
+  const [isVisible, setIsVisible] = useState(true);
+  const { user, channelId } = match;
+  const title = t('discover.match.title', { name: user.firstName });
+  const interestLabels = user.sharedInterests
+    .slice(0, MAX_NAMED_INTEREST_COUNT)
+    .map(interest => t(`interests.${interest}`));
+  const closeModal = () => setIsVisible(false);
+
+  function openChat() {
+    navigate('Chat', { channelId });
+    closeModal();
+  }
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={durations.normal}
+      animationOutTiming={durations.fast}
+      hasBackdrop={false}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onBackButtonPress={closeModal}
+      onModalWillShow={haptics.playSuccess}
+      onModalHide={onHidden}
+      style={styles.modal}
+    >
+      <Gradient
+        colors={[colors.primaryTint, colors.background]}
+        style={[
+          styles.page,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <MatchPhotos
+            ownPhotoUrl={photos[0]?.url}
+            otherPhotoUrl={user.photos[0]?.url}
+          />
+          <Text
+            variant="display"
+            color="primary"
+            role="heading"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {interestLabels.length > 0
+              ? t('discover.match.sharedInterests', {
+                  interests: formatList(interestLabels),
+                })
+              : t('discover.match.message')}
+          </Text>
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button label={t('discover.match.sayHi')} onPress={openChat} />
+          <Button
+            label={t('discover.match.dismiss')}
+            variant="secondary"
+            onPress={closeModal}
+          />
+        </View>
+      </Gradient>
+    </Modal>
+  );
+}
+
+export function MatchModal() {
+  const match = useMatchStore(state => state.matches[0]);
+  const removeMatch = useMatchStore(state => state.removeMatch);
+  if (!match) return null;
+
+  return (
+    <MatchDialog
+      key={match.user.id}
+      match={match}
+      onHidden={() => removeMatch(match.user.id)}
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  modal: { margin: 0 },
+  page: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  title: { marginTop: spacing.lg },
+  actions: {
+    gap: spacing.ms,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,124 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Icon,
+  IconButton,
+  PosyMark,
+  Spinner,
+  Text,
+  Touchable,
+} from '../../../components/common';
+import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { PremiumGradient } from './PremiumGradient';
+
+const BENEFITS = [
+  { name: 'swipes', icon: 'infinity' },
+  { name: 'likes', icon: 'hand-wave' },
+  { name: 'filters', icon: 'tune-variant' },
+  { name: 'ads', icon: 'eye-off-outline' },
+];
+
+/** `reason` names the benefit that she was reaching for, which is highlighted. */
+export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <PremiumGradient style={[styles.hero, { paddingTop: insets.top }]}>
+      <View style={styles.toolbar}>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          variant="plain"
+          color="onMedia"
+          onPress={onClose}
+        />
+        <Touchable
+          aria-label={t('subscription.restore')}
+          aria-busy={isRestoring}
+          onPress={onRestore}
+          style={styles.restore}
+        >
+          {isRestoring ? (
+            <Spinner color="onMedia" />
+          ) : (
+            <Text variant="bodyStrong" color="onMedia">
+              {t('subscription.restore')}
+            </Text>
+          )}
+        </Touchable>
+      </View>
+      <View style={styles.titleRow}>
+        <PosyMark size={sizes.avatarSm} color="onMedia" />
+        <Text
+          variant="display"
+          color="onMedia"
+          role="heading"
+          style={styles.title}
+        >
+          {t('subscription.title')}
+        </Text>
+      </View>
+      {reason === 'swipes' && (
+        <Text color="onMedia">{t('subscription.swipeLimitReached')}</Text>
+      )}
+      <View style={styles.benefits}>
+        {BENEFITS.map(({ name, icon }) => (
+          <View
+            key={name}
+            style={[styles.benefit, name === reason && styles.requestedBenefit]}
+          >
+            <Icon name={icon} color="onMedia" />
+            <Text variant="label" color="onMedia">
+              {t(`subscription.benefits.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </PremiumGradient>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The bottom padding includes the part that the offer's rounded corners cover.
+  hero: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg + radius.xl,
+    gap: spacing.sm,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -spacing.ms,
+  },
+  restore: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.ms,
+    borderRadius: radius.sm,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  title: { flex: 1 },
+  benefits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  benefit: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.ms,
+    borderRadius: radius.md,
+    borderWidth: sizes.border,
+    borderColor: colors.transparent,
+    backgroundColor: colors.premiumTile,
+  },
+  requestedBenefit: { borderColor: colors.onMedia },
+}));
