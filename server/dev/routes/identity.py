@@ -60,7 +60,7 @@ def build_claims(provider: str, *, email: str, nonce: str = "") -> dict[str, Any
 
 
 def sign_claims(claims: dict[str, Any]) -> str:
-    return jwt.encode(claims, get_signing_key(), "RS256", headers={"kid": KEY_ID})
+    return jwt.encode(claims, jwt.Key.load(get_signing_key(), "RS256"), headers={"kid": KEY_ID})
 
 
 class IdentityRequestSerializer(serializers.Serializer):

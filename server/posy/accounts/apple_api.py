@@ -44,6 +44,5 @@ def _sign_client_secret(client_id: str) -> str:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    return jwt.encode(
-        claims, settings.APPLE_PRIVATE_KEY, "ES256", headers={"kid": settings.APPLE_KEY_ID}
-    )
+    key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, headers={"kid": settings.APPLE_KEY_ID})

@@ -71,7 +71,7 @@ def _decode_token(
         signing_key = _get_jwks_client(jwks_url).get_signing_key_from_jwt(identity_token)
         return jwt.decode(
             identity_token,
-            signing_key.key,
+            signing_key,
             algorithms=["RS256"],
             audience=client_ids,
             issuer=issuers,

@@ -1,1 +1,18 @@
-export const routes = [{ name: 'Onboarding', component: () => null, stages: ['onboarding'] }, { name: 'Verification', component: () => null, stages: ['onboarding','rejected','member'], survivesStageChange: true }];
+import { OnboardingScreen } from './screens/OnboardingScreen';
+import { VerificationScreen } from './screens/VerificationScreen';
+
+export const routes = [
+  {
+    name: 'Onboarding',
+    component: OnboardingScreen,
+    stages: ['onboarding'],
+    // A resumed step is replaced only by the step before it.
+    options: { animationTypeForReplace: 'pop' },
+  },
+  {
+    name: 'Verification',
+    component: VerificationScreen,
+    stages: ['onboarding', 'rejected', 'member'],
+    survivesStageChange: true,
+  },
+];

@@ -17,8 +17,6 @@ export async function uploadMedia({ file, kind, onProgress, signal }) {
   body.append('kind', kind);
   body.append('file', await getServices().files.getUploadPart(file));
   const { data } = await apiClient.post('/media', body, {
-    // Without this header axios sends a URL-encoded type, which Android refuses.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),

@@ -67,8 +67,8 @@ def test_unsigned_token_is_refused(client, provider):
 @for_each_provider
 @pytest.mark.parametrize("key_id", [KEY_ID, "unknown"])
 def test_token_signed_with_another_key_is_refused(client, provider, key_id):
-    other_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-    token = jwt.encode(build_test_claims(provider), other_key, "RS256", headers={"kid": key_id})
+    other_key = jwt.Key.load(rsa.generate_private_key(65537, key_size=2048), "RS256")
+    token = jwt.encode(build_test_claims(provider), other_key, headers={"kid": key_id})
 
     assert post_token(client, provider, token).json()["code"] == "invalid_identity_token"
 
@@ -135,8 +135,7 @@ def test_apple_code_is_exchanged_with_a_signed_client_secret(
     form = provider_server.forms["/token"]
     secret = jwt.decode(
         form["client_secret"],
-        provider_server.apple_key.public_key(),
-        algorithms=["ES256"],
+        jwt.Key.load(provider_server.apple_key.public_key(), "ES256"),
         audience="https://appleid.apple.com",
     )
     assert (form["code"], secret["iss"], secret["sub"]) == ("apple-code", "TEAM", "app.posy.dev")

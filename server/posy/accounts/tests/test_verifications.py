@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from posy.accounts.models import User
@@ -134,3 +136,14 @@ def test_approval_does_not_lift_a_ban(user):
     User.objects.update(state="banned")
 
     assert approve(verification).state == "banned"
+
+
+def test_approval_notifies_the_open_app(user, published_events, django_capture_on_commit_callbacks):
+    verification = create_verification(user)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        approve(verification)
+
+    [envelope] = published_events
+    assert envelope.user_ids == [str(user.id)]
+    assert json.loads(envelope.frame)["type"] == "account"

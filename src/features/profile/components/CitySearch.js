@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ART } from '../../../assets/art';
+import {
+  HaloArt,
+  ListRow,
+  SearchField,
+  Text,
+} from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+import { useAction } from '../../../hooks/useAction';
+import { searchCities } from '../cities';
+
+function getCityKey({ name, lat, lng }) {
+  return `${name}:${lat}:${lng}`;
+}
+
+export function CitySearch({ onSelect }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [selectedKey, setSelectedKey] = useState(null);
+  const { run: selectCity, isPending } = useAction(async city => {
+    Keyboard.dismiss();
+    setSelectedKey(getCityKey(city));
+    await onSelect(city);
+  });
+  const hasQuery = query.trim() !== '';
+  const cities = hasQuery ? searchCities(query) : [];
+
+  return (
+    <View style={styles.search}>
+      <SearchField
+        label={t('profile.location.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <View style={styles.rows}>
+        {cities.map(city => (
+          <ListRow
+            key={getCityKey(city)}
+            icon="city-variant-outline"
+            title={city.name}
+            subtitle={city.country}
+            loading={isPending && getCityKey(city) === selectedKey}
+            onPress={() => selectCity(city)}
+          />
+        ))}
+      </View>
+      {cities.length === 0 && (
+        <View style={styles.hint}>
+          <HaloArt source={hasQuery ? ART.search : ART.map} />
+          {hasQuery && (
+            <Text role="status" variant="item" align="center">
+              {t('profile.location.noCities')}
+            </Text>
+          )}
+          <Text variant="small" color="textSecondary" align="center">
+            {t('profile.location.searchHint')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: spacing.sm },
+  rows: { marginHorizontal: -spacing.md },
+  hint: { gap: spacing.sm, paddingTop: spacing.md },
+});

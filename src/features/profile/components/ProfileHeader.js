@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar, IconButton, Text } from '../../../components/common';
+import {
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../constants/theme';
+import { joinDetails } from '../../../i18n/format';
+import { useServices } from '../../../services/ServicesContext';
+import { ProfileName } from './ProfileName';
+
+const COVER_HEIGHT = 116;
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 1 };
+
+export function ProfileHeader({ user, onOpenSettings }) {
+  const { t } = useTranslation();
+  const { Gradient } = useServices();
+  const { colors, gradients, isDark } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const styles = useStyles();
+  // The status bar is light in the dark palette, and needs a dark cover behind it.
+  const coverColors = isDark
+    ? [colors.premiumTint, colors.primaryTintStrong]
+    : gradients.lilac;
+
+  return (
+    <View>
+      <Gradient
+        colors={coverColors}
+        start={GRADIENT_START}
+        end={GRADIENT_END}
+        style={[styles.cover, { height: top + COVER_HEIGHT, paddingTop: top }]}
+      >
+        <IconButton
+          variant="surface"
+          icon="cog-outline"
+          label={t('common.settings')}
+          onPress={onOpenSettings}
+          style={styles.settings}
+        />
+      </Gradient>
+      <View style={styles.identity}>
+        <View style={styles.avatarRing}>
+          <Avatar
+            uri={user.photos[0]?.thumbnailUrl}
+            name={user.firstName}
+            size={sizes.avatarXl}
+          />
+        </View>
+        <ProfileName
+          profile={user}
+          isVerified={user.state === 'verified'}
+          variant="heading"
+          align="center"
+        />
+        <Text color="textSecondary" align="center">
+          {joinDetails([
+            t('profile.vibeSummary', { vibe: t(`vibes.${user.vibe}`) }),
+            user.cityName,
+          ])}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  cover: { alignItems: 'flex-end', paddingHorizontal: spacing.md },
+  settings: { marginTop: spacing.sm },
+  identity: {
+    alignItems: 'center',
+    marginTop: -sizes.avatarXl / 2,
+    paddingHorizontal: spacing.md,
+  },
+  avatarRing: {
+    marginBottom: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.groupedBackground,
+  },
+}));
