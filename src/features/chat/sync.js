@@ -1,10 +1,10 @@
-import { getAuthToken } from '../../services/api/client';
 import {
   connectRealtime,
   subscribe,
   verifyConnection,
 } from '../../services/realtime';
 import { onReconnect } from '../../store/connectivityStore';
+import { useSessionStore } from '../../store/sessionStore';
 import {
   applyReadEvent,
   dropChannel,
@@ -26,9 +26,10 @@ const EVENT_HANDLERS = {
     useTypingStore.getState().clearTypists();
   },
   message({ message }) {
-    useTypingStore
-      .getState()
-      .removeTypist({ channelId: message.channelId, userId: message.sender?.id });
+    useTypingStore.getState().removeTypist({
+      channelId: message.channelId,
+      userId: message.sender?.id,
+    });
     receiveMessage(message);
   },
   message_update: ({ message }) => receiveMessage(message),
@@ -48,8 +49,14 @@ export function startSync({ services, stage }) {
   if (stage === 'restricted') {
     return () => {};
   }
+  const { token } = useSessionStore.getState();
+  const disconnect = connectRealtime({ apiUrl: services.config.apiUrl, token });
   const stopFunctions = [
-    connectRealtime({ apiUrl: services.config.apiUrl, token: getAuthToken() }),
+    disconnect,
+    // React stops this sync a render after a log-out; no event may reach the cleared stores until then.
+    useSessionStore.subscribe(
+      session => session.token !== token && disconnect(),
+    ),
     onReconnect(verifyConnection),
     ...Object.entries(EVENT_HANDLERS).map(([eventType, handler]) =>
       subscribe(eventType, handler),

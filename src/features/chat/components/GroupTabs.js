@@ -1,0 +1,80 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SegmentedControl } from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+import { useLoader } from '../../../hooks/useLoader';
+import { formatNumber, joinDetails } from '../../../i18n/format';
+import { subscribe } from '../../../services/realtime';
+import { logError } from '../../../utils/logger';
+import { useDeadline } from '../hooks/useDeadline';
+import { selectGroup, useGroupsStore } from '../store/useGroupsStore';
+import { Conversation } from './Conversation';
+import { Playlist } from './Playlist';
+
+function usePlaylistRequest(channelId) {
+  const request = useLoader(
+    useCallback(
+      () => useGroupsStore.getState().loadPlaylist(channelId),
+      [channelId],
+    ),
+  );
+  const { reload } = request;
+  useEffect(
+    () =>
+      subscribe(
+        'playlist_update',
+        event => event.channelId === channelId && reload(),
+      ),
+    [channelId, reload],
+  );
+  return request;
+}
+
+/** The body of a group chat: its conversation and its playlist. */
+export function GroupTabs({ channel }) {
+  const { t } = useTranslation();
+  const { id: channelId, memberCount } = channel;
+  const [tab, setTab] = useState('chat');
+  const isReadOnly = useDeadline(channel.readOnlyAt);
+  const songs = useGroupsStore(state => selectGroup(state, channelId).playlist);
+  const playlistRequest = usePlaylistRequest(channelId);
+
+  useEffect(() => {
+    useGroupsStore.getState().loadMembers(channelId).catch(logError);
+  }, [channelId, memberCount]);
+
+  const playlistLabel = joinDetails([
+    t('chat.header.playlistTab'),
+    songs.length > 0 && formatNumber(songs.length),
+  ]);
+
+  return (
+    <>
+      <SegmentedControl
+        options={[
+          { value: 'chat', label: t('chat.header.chatTab') },
+          { value: 'playlist', label: playlistLabel },
+        ]}
+        value={tab}
+        onChange={setTab}
+        style={styles.tabs}
+      />
+      {tab === 'chat' ? (
+        <Conversation channel={channel} isReadOnly={isReadOnly} />
+      ) : (
+        <Playlist
+          channel={channel}
+          songs={songs}
+          request={playlistRequest}
+          isReadOnly={isReadOnly}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { createStyles } from '../../../../constants/theme';
+import { useMessageActions } from './MessageActionsContext';
+
+const PRESSED_OPACITY = 0.8;
+
+/** Props that offer the message's menu to a screen reader. */
+export function useMenuAccessibilityProps(message) {
+  const { t } = useTranslation();
+  const { openMenu } = useMessageActions();
+  return {
+    accessibilityActions: [
+      { name: 'longpress', label: t('chat.message.actions') },
+    ],
+    onAccessibilityAction: () => openMenu(message),
+  };
+}
+
+/**
+ * Opens the message's menu on a long press, and on a tap unless `onPress` is given.
+ * Without `label` it only groups other controls, which stay reachable one by one.
+ */
+export function MessagePressable({ message, label, onPress, style, children }) {
+  const styles = useStyles();
+  const { openMenu } = useMessageActions();
+  const menuProps = useMenuAccessibilityProps(message);
+  const roleProps = label
+    ? {
+        role: 'button',
+        'aria-label': label,
+        onPress: onPress ?? (() => openMenu(message)),
+        ...menuProps,
+      }
+    : { accessible: false, tabIndex: -1 };
+
+  return (
+    <Pressable
+      {...roleProps}
+      onLongPress={() => openMenu(message)}
+      style={({ pressed }) => [style, pressed && label && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  pressed: { opacity: PRESSED_OPACITY },
+}));

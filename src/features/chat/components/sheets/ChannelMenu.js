@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ART } from '../../../../assets/art';
+import { ActionSheet, ConfirmSheet } from '../../../../components/common';
+import { useAction } from '../../../../hooks/useAction';
+import { SafetySheet } from '../../../safety/components/SafetySheet';
+import { useSheet } from '../../hooks/useSheet';
+import { setChannelMuted, unmatchPeer } from '../../store/channelActions';
+import { MembersSheet } from './MembersSheet';
+
+function useMuteAction({ id, isMuted }) {
+  const { t } = useTranslation();
+  const { run } = useAction(() => setChannelMuted(id, !isMuted));
+  return {
+    label: isMuted ? t('chat.menu.unmute') : t('chat.menu.mute'),
+    icon: isMuted ? 'bell-outline' : 'bell-off-outline',
+    onPress: run,
+  };
+}
+
+function DirectMenu({ channel, visible, onClose, onUnmatch }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const muteAction = useMuteAction(channel);
+  const unmatchSheet = useSheet();
+  const { peer } = channel;
+
+  async function confirmUnmatch() {
+    await unmatchPeer(channel);
+    onUnmatch?.();
+  }
+
+  return (
+    <>
+      <SafetySheet
+        visible={visible}
+        onClose={onClose}
+        user={peer}
+        actions={[
+          {
+            label: t('chat.menu.viewProfile'),
+            icon: 'account-outline',
+            onPress: () =>
+              navigation.navigate('MemberProfile', { userId: peer.id }),
+          },
+          muteAction,
+          {
+            label: t('chat.menu.unmatch'),
+            icon: 'account-minus-outline',
+            onPress: unmatchSheet.open,
+          },
+        ]}
+      />
+      <ConfirmSheet
+        visible={unmatchSheet.isVisible}
+        onClose={unmatchSheet.close}
+        art={ART.door}
+        title={t('chat.menu.unmatchTitle', { name: peer.firstName })}
+        message={t('chat.menu.unmatchMessage')}
+        confirmLabel={t('chat.menu.unmatch')}
+        destructive
+        onConfirm={confirmUnmatch}
+      />
+    </>
+  );
+}
+
+function GroupMenu({ channel, visible, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const muteAction = useMuteAction(channel);
+  const membersSheet = useSheet();
+  const { plan } = channel;
+
+  return (
+    <>
+      <ActionSheet
+        visible={visible}
+        onClose={onClose}
+        title={plan.title}
+        actions={[
+          {
+            label: plan.startsAt
+              ? t('chat.menu.viewPlan')
+              : t('chat.menu.viewGroup'),
+            icon: 'calendar-star',
+            onPress: () =>
+              navigation.navigate('PlanDetail', { planId: plan.id }),
+          },
+          {
+            label: t('chat.menu.members'),
+            icon: 'account-group-outline',
+            onPress: membersSheet.open,
+          },
+          muteAction,
+        ]}
+      />
+      <MembersSheet
+        channelId={channel.id}
+        visible={membersSheet.isVisible}
+        onClose={membersSheet.close}
+      />
+    </>
+  );
+}
+
+/** A chat's options, from its header or from a long press in Chats. */
+export function ChannelMenu(props) {
+  return props.channel.kind === 'direct' ? (
+    <DirectMenu {...props} />
+  ) : (
+    <GroupMenu {...props} />
+  );
+}

@@ -1,0 +1,9 @@
+export { getBackoffDelayMs } from './backoff';
+export {
+  connectRealtime,
+  isRealtimeConnected,
+  sendEvent,
+  sendRequest,
+  verifyConnection,
+} from './client';
+export { dispatchEvent, subscribe } from './events';
