@@ -44,3 +44,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// React Native's own test mode: each Animated animation ends at once.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true,
+});

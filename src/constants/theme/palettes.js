@@ -7,6 +7,7 @@ const fixedColors = {
   mediaScrim: 'rgba(27, 16, 32, 0.62)',
   mediaChip: 'rgba(255, 255, 255, 0.2)',
   verifiedOnMedia: '#8FCBFF',
+  premiumTile: 'rgba(27, 16, 32, 0.18)',
   onArt: '#1B1020',
   onArtAccent: '#6A1B68',
   transparent: 'transparent',
