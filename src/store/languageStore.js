@@ -21,6 +21,7 @@ async function applyLanguage() {
     useLanguageStore.getState().selectedLanguage ?? getDeviceLanguage();
   getServices().system.setRtl(isRtlLanguage(language));
   await i18n.changeLanguage(language);
+  return language;
 }
 
 export async function restoreLanguage() {
@@ -28,13 +29,8 @@ export async function restoreLanguage() {
   await applyLanguage();
 }
 
-/** `code` null follows the phone's language. */
+/** `code` null follows the phone's language. Resolves the language now in use. */
 export async function selectLanguage(code) {
   await useLanguageStore.setState({ selectedLanguage: code });
-  await applyLanguage();
-}
-
-/** The layout direction is fixed at launch. */
-export function isRestartNeeded() {
-  return getServices().system.isRtl !== isRtlLanguage(i18n.language);
+  return applyLanguage();
 }

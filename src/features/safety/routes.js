@@ -1,3 +1,13 @@
+import { SharedPlanNotice } from './components/SharedPlanNotice';
+import { WarningNotice } from './components/WarningNotice';
+import { BlockedMembersScreen } from './screens/BlockedMembersScreen';
+import { RestrictedScreen } from './screens/RestrictedScreen';
+import { SafetyCentreScreen } from './screens/SafetyCentreScreen';
+
 export const routes = [
-  { name: 'Restricted', component: () => null, stages: ['restricted'] },
+  { name: 'Restricted', component: RestrictedScreen, stages: ['restricted'] },
+  { name: 'SafetyCentre', component: SafetyCentreScreen, path: 'safety' },
+  { name: 'BlockedMembers', component: BlockedMembersScreen },
 ];
+
+export const overlays = [WarningNotice, SharedPlanNotice];

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FormScreen, Text } from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+import { useServices } from '../../../services/ServicesContext';
+import { GuidelinesList } from '../../safety/components/GuidelinesList';
+
+const SECTIONS_BY_DOCUMENT = {
+  guidelines: ['enforcement'],
+  terms: ['eligibility', 'conduct', 'content', 'meetups', 'premium', 'ending'],
+  privacy: [
+    'collected',
+    'visible',
+    'verification',
+    'location',
+    'sharing',
+    'rights',
+  ],
+};
+
+export function DocumentScreen({ route }) {
+  const { t } = useTranslation();
+  const { config } = useServices();
+  const { name } = route.params;
+
+  return (
+    <FormScreen
+      title={t(`documents.${name}.title`)}
+      subtitle={t(`documents.${name}.intro`)}
+      contentStyle={styles.content}
+    >
+      {name === 'guidelines' && <GuidelinesList />}
+      {SECTIONS_BY_DOCUMENT[name].map(section => (
+        <View key={section} style={styles.section}>
+          <Text role="heading" variant="item">
+            {t(`documents.${name}.${section}.title`)}
+          </Text>
+          <Text color="textSecondary">
+            {t(`documents.${name}.${section}.text`)}
+          </Text>
+        </View>
+      ))}
+      <Text selectable variant="small" color="textSecondary">
+        {t('documents.contact', { email: config.supportEmail })}
+      </Text>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  section: { gap: spacing.xs },
+});
