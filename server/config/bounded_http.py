@@ -27,6 +27,8 @@ def build_refusal(max_bytes: int) -> bytes:
 class BoundedWebRequest(WebRequest):
     """Answers 413 as soon as a body is known to be too large, and discards the rest of it."""
 
+    channel: Any
+
     def __init__(self, channel: Any, *args: Any) -> None:
         # Django parses forms itself. Twisted's parser needs many times the body's size.
         super().__init__(channel, *args, parsePOSTFormSubmission=False)

@@ -10,7 +10,7 @@ REDIS_TIMEOUT_SECONDS = 3
 def build_database_settings(database_url: str, *, pool_size: int) -> dict[str, Any]:
     database: dict[str, Any] = dict(environ.Env.db_url_config(database_url))
     # CONN_MAX_AGE leaks one connection per request thread under ASGI, so a pool is required.
-    pool = {"min_size": 2, "max_size": pool_size, "timeout": 10}
+    pool = {"min_size": 2, "max_size": pool_size, "timeout": 5}
     database["OPTIONS"] = {**database.get("OPTIONS", {}), "pool": pool}
     database["CONN_HEALTH_CHECKS"] = True
     return {"default": database}

@@ -11,10 +11,10 @@ class EventSchemaGenerator(SchemaGenerator):
     """Adds each app's WebSocket event payloads to the schema's components."""
 
     def parse(self, input_request: Any, public: bool) -> Any:
-        paths = super().parse(input_request, public)  # type: ignore[no-untyped-call]
+        paths = super().parse(input_request, public)
         inspector = AutoSchema()
         inspector.view = APIView()
-        inspector.view.request = None
+        inspector.view.request = input_request
         inspector.registry = self.registry
         for serializer_class in merge_app_declarations("events", "SERVER_EVENTS").values():
             inspector.resolve_serializer(serializer_class, "response")

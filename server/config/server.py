@@ -37,6 +37,8 @@ class BoundedServer(Server):
         self.endpoints = []
 
     def listen_on_endpoint(self, endpoint: str) -> None:
+        # An oversized WebSocket message then gets close code 1009, not a dropped connection.
+        self.ws_factory.setProtocolOptions(failByDrop=False)
         server_endpoint = serverFromString(reactor, f"{endpoint}:backlog={LISTEN_BACKLOG}")
         listener = server_endpoint.listen(BoundedHTTPFactory(self))
         listener.addCallbacks(self.listen_success, self.listen_error)

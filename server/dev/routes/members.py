@@ -1,3 +1,5 @@
+from typing import Any, cast
+
 from django.shortcuts import get_object_or_404
 from django.urls import path
 from rest_framework.request import Request
@@ -18,14 +20,15 @@ def respond_with_session(user: User) -> Response:
 class MembersView(DevView):
     def post(self, request: Request) -> Response:
         """Create a member. The body holds the arguments of `create_member`."""
-        user = create_member(**request.data)
+        user = create_member(**cast(dict[str, Any], request.data))
         user.refresh_from_db()
         return respond_with_session(user)
 
 
 class SessionsView(DevView):
     def post(self, request: Request) -> Response:
-        return respond_with_session(get_object_or_404(User, email=request.data["email"]))
+        email = cast(dict[str, str], request.data)["email"]
+        return respond_with_session(get_object_or_404(User, email=email))
 
 
 class LoginsView(DevView):

@@ -35,7 +35,9 @@ class ApiError(Exception):
         self.headers = headers
 
     def to_body(self) -> dict[str, Any]:
-        body: dict[str, Any] = {"code": self.code, "detail": self.detail}
+        # `detail` can quote input with a lone surrogate, which UTF-8 cannot encode.
+        detail = self.detail.encode(errors="backslashreplace").decode()
+        body: dict[str, Any] = {"code": self.code, "detail": detail}
         if self.fields:
             body["fields"] = self.fields
         return body
@@ -58,7 +60,7 @@ def get_first_error(detail: Any) -> exceptions.ErrorDetail:
 
 def convert_validation_error(error: exceptions.ValidationError) -> ApiError:
     details = error.detail if isinstance(error.detail, dict) else {"non_field_errors": error.detail}
-    first_errors = {name: get_first_error(detail) for name, detail in details.items()}
+    first_errors = {str(name): get_first_error(detail) for name, detail in details.items()}
     return ApiError(
         "invalid_input",
         " ".join(f"{name}: {message}" for name, message in first_errors.items()),
