@@ -64,17 +64,15 @@ class Plan(BaseModel):
     ends_at = models.DateTimeField(null=True)
     area_name = models.TextField()
     spot_text = models.TextField(blank=True)
-    lat = models.FloatField()
-    lng = models.FloatField()
+    # Null once the host has deleted her account.
+    lat = models.FloatField(null=True)
+    lng = models.FloatField(null=True)
     capacity = models.PositiveSmallIntegerField()
     # Includes the host. Written only under the row lock, by `services.seats`.
     approved_count = models.PositiveSmallIntegerField(default=1)
     auto_approve = models.BooleanField(default=False)
     vibe_mode = models.BooleanField(default=False)
     cancelled_at = models.DateTimeField(null=True)
-
-    # Prefetched by the selectors: the approved memberships that the viewer may see.
-    visible_memberships: list["PlanMember"]
 
     class Meta:
         constraints = (
@@ -111,10 +109,6 @@ class Plan(BaseModel):
 
     def __str__(self) -> str:
         return self.title
-
-    @property
-    def visible_members(self) -> list[User]:
-        return [membership.user for membership in self.visible_memberships]
 
     @property
     def past_at(self) -> datetime | None:

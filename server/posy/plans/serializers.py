@@ -13,6 +13,9 @@ from posy.common.geo import get_distance_km, round_distance_km
 from posy.plans.models import MemberRole, MemberStatus, Plan, PlanCategory, PlanState
 from posy.plans.selectors import MyPlansTab
 
+# One instance serves every row, since building a serializer copies its fields.
+USER_SUMMARY = UserSummarySerializer()
+
 
 class PlanQuerySerializer(serializers.Serializer):
     vibe_mode = serializers.BooleanField(default=False)
@@ -88,22 +91,26 @@ class PlanSerializer(serializers.Serializer):
     auto_approve = serializers.BooleanField()
     vibe_mode = serializers.BooleanField()
     state = serializers.ChoiceField(PlanState.choices)
-    members = UserSummarySerializer(
-        source="visible_members", many=True, help_text="Host first. At most 3 in a list."
-    )
+    members = serializers.SerializerMethodField(help_text="Host first. At most 3 in a list.")
     my_status = serializers.ChoiceField(MemberStatus.choices, allow_null=True)
     my_role = serializers.SerializerMethodField()
     is_confirmed = serializers.BooleanField()
     request_count = serializers.IntegerField(help_text="0 for everyone but the host.")
 
+    @extend_schema_field(UserSummarySerializer(many=True))
+    def get_members(self, plan: Any) -> list[dict[str, Any]]:
+        return [USER_SUMMARY.to_representation(item.user) for item in plan.visible_memberships]
+
     @extend_schema_field(PinSerializer(allow_null=True))
     def get_pin(self, plan: Plan) -> dict[str, float] | None:
         # A Vibe group's position is its founder's location.
-        return None if plan.vibe_mode or plan.is_closed else {"lat": plan.lat, "lng": plan.lng}
+        if plan.vibe_mode or plan.lat is None or plan.lng is None:
+            return None
+        return {"lat": plan.lat, "lng": plan.lng}
 
     def get_distance_km(self, plan: Plan) -> int | None:
         viewer = self.context["viewer"]
-        if plan.is_closed or viewer.lat is None:
+        if plan.lat is None or plan.lng is None or viewer.lat is None:
             return None
         return round_distance_km(get_distance_km(viewer.lat, viewer.lng, plan.lat, plan.lng))
 
@@ -137,7 +144,7 @@ class PlanDetailSerializer(PlanSerializer):
     def get_host(self, plan: Any) -> dict[str, Any] | None:
         for membership in plan.visible_memberships:
             if membership.role == MemberRole.HOST:
-                summary = UserSummarySerializer(membership.user).data
+                summary = USER_SUMMARY.to_representation(membership.user)
                 return {**summary, "hosted_count": plan.hosted_count}
         return None
 

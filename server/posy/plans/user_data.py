@@ -39,4 +39,4 @@ def delete_user_data(*, user: User) -> None:
         end_active_membership(plan, user.id, MemberStatus.LEFT)
     user.plan_memberships.all().delete()
     # Her guests keep these Plans in their history. The pin may be her own location.
-    user.hosted_plans.update(description="", spot_text="", lat=0, lng=0)
+    user.hosted_plans.update(description="", spot_text="", lat=None, lng=None)

@@ -174,7 +174,7 @@ class DeclineJoinRequestView(PlanView):
 
 
 class PlanMemberView(PlanView):
-    @extend_schema(operation_id="removePlanMember", responses=PlanDetailSerializer)
+    @extend_schema(operation_id="removePlanMember", responses={200: PlanDetailSerializer})
     def delete(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
         services.remove_member(host=request.user, plan_id=plan_id, user_id=user_id)
         return render_plan(request, plan_id)

@@ -1,3 +1,47 @@
-export function startSync() {
-  return () => {};
+import { i18n } from '../../i18n';
+import { subscribe } from '../../services/realtime';
+import { logError } from '../../utils/logger';
+import { selectPlansWithMember } from './store/planCache';
+import { scheduleReminders } from './store/reminderActions';
+import { usePlansStore } from './store/usePlansStore';
+
+function reloadPlan(planId) {
+  usePlansStore.getState().loadPlan(planId).catch(logError);
+}
+
+function reloadUpcomingPlans() {
+  usePlansStore.getState().loadUpcomingPlans().catch(logError);
+}
+
+function reloadPlansWithMember({ userId }) {
+  const plans = selectPlansWithMember(usePlansStore.getState(), userId);
+  new Set(plans.map(({ id }) => id)).forEach(reloadPlan);
+}
+
+function updateReminders() {
+  const { upcomingPlans } = usePlansStore.getState();
+  if (upcomingPlans) {
+    scheduleReminders(upcomingPlans);
+  }
+}
+
+export function startSync({ stage }) {
+  if (stage !== 'member') {
+    scheduleReminders([]);
+    return () => {};
+  }
+  reloadUpcomingPlans();
+  i18n.on('languageChanged', updateReminders);
+  const stopFunctions = [
+    () => i18n.off('languageChanged', updateReminders),
+    subscribe('connected', reloadUpcomingPlans),
+    subscribe('plan_update', ({ planId }) => reloadPlan(planId)),
+    subscribe('user_unavailable', reloadPlansWithMember),
+    usePlansStore.subscribe((state, previousState) => {
+      if (state.upcomingPlans !== previousState.upcomingPlans) {
+        updateReminders();
+      }
+    }),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
 }

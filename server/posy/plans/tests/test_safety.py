@@ -204,7 +204,7 @@ def test_deletion_erases_the_spot_and_pin_of_her_plans():
     delete_user_data(user=plan.host)
 
     plan.refresh_from_db()
-    assert (plan.description, plan.spot_text, plan.lat, plan.lng) == ("", "", 0, 0)
+    assert (plan.description, plan.spot_text, plan.lat, plan.lng) == ("", "", None, None)
 
 
 def test_export_holds_no_spot_of_a_plan_that_she_only_requested():

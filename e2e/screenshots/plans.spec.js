@@ -1,0 +1,110 @@
+import {
+  captureScreen,
+  expect,
+  failRequests,
+  getDemoMember,
+  MAIN_VARIANTS,
+  setOffline,
+  stallRequests,
+  test,
+} from '../support';
+import { createPlanMembers, getButton } from '../support/plans';
+
+const PLANS_TAB = { route: 'Tabs', params: { screen: 'Plans' } };
+const REMOTE_LOCATION = { lat: 32.65, lng: -16.91 };
+
+function getCard(page, title) {
+  return page.getByRole('button', { name: new RegExp(`^${title} · .* · `) });
+}
+
+test('the Plans tab', async ({ openApp }) => {
+  const page = await openApp(await getDemoMember('Amara'), PLANS_TAB);
+  await expect(getCard(page, 'Coffee before work')).toBeVisible();
+  await captureScreen(page, 'plans/list', { variants: MAIN_VARIANTS });
+
+  await getButton(page, 'Any day').click();
+  await captureScreen(page, 'plans/date-filter');
+  await page.getByRole('radio', { name: 'This weekend' }).click();
+  await expect(getCard(page, 'Pancakes and new faces')).toBeVisible();
+  await captureScreen(page, 'plans/list-weekend');
+  await page.getByRole('checkbox', { name: 'Coffee' }).click();
+  await expect(getButton(page, 'Clear filters')).toBeVisible();
+  await captureScreen(page, 'plans/list-no-match');
+  await getButton(page, 'Clear filters').click();
+
+  await getButton(page, 'Show map').click();
+  await captureScreen(page, 'plans/map', { variants: ['small', 'dark'] });
+  await page.getByRole('tab', { name: 'Vibe groups' }).click();
+  await expect(getCard(page, 'Slow readers club')).toBeVisible();
+  await captureScreen(page, 'plans/vibe-groups');
+  await setOffline(page, true);
+  await captureScreen(page, 'plans/list-offline');
+});
+
+test('the Plans tab without content', async ({ openApp }) => {
+  const [member] = await createPlanMembers(['Ana'], REMOTE_LOCATION);
+  const loadingPage = await openApp(member, {
+    ...PLANS_TAB,
+    beforeLoad: page => stallRequests(page, '/plans'),
+  });
+  await captureScreen(loadingPage, 'plans/list-loading');
+  const failingPage = await openApp(member, {
+    ...PLANS_TAB,
+    beforeLoad: page => failRequests(page, '/plans'),
+  });
+  await expect(getButton(failingPage, 'Try again')).toBeVisible();
+  await captureScreen(failingPage, 'plans/list-error');
+
+  const page = await openApp(member, PLANS_TAB);
+  await expect(page.getByText('No Plans nearby yet')).toBeVisible();
+  await captureScreen(page, 'plans/list-empty', { variants: ['small'] });
+  await getButton(page, 'My Plans').click();
+  for (const tab of ['Hosting', 'Joined', 'Past']) {
+    await page.getByRole('tab', { name: tab }).click();
+    await captureScreen(page, `plans/mine-${tab.toLowerCase()}-empty`);
+  }
+});
+
+test('My Plans and what follows a Plan', async ({ openApp }) => {
+  const page = await openApp(await getDemoMember('Clara'), {
+    route: 'MyPlans',
+  });
+  await expect(getCard(page, 'Day trip to Évora')).toBeVisible();
+  await captureScreen(page, 'plans/mine-hosting');
+
+  const guestPage = await openApp(await getDemoMember('Amara'), {
+    route: 'MyPlans',
+  });
+  await guestPage.getByRole('tab', { name: 'Joined' }).click();
+  await expect(getCard(guestPage, 'Coffee before work')).toBeVisible();
+  await captureScreen(guestPage, 'plans/mine-joined');
+  await guestPage.getByRole('tab', { name: 'Past' }).click();
+  await expect(getCard(guestPage, 'Sunday brunch club')).toBeVisible();
+  await captureScreen(guestPage, 'plans/mine-past', { variants: ['small'] });
+  await getButton(guestPage, 'People you met').last().click();
+  await expect(getButton(guestPage, 'Like Divya')).toBeVisible();
+  await captureScreen(guestPage, 'plans/people-met', {
+    variants: ['small', 'dark', 'largeText'],
+  });
+  await getButton(guestPage, 'Plan again').click();
+  await expect(getButton(guestPage, 'Create Plan')).toBeVisible();
+  await captureScreen(guestPage, 'plans/form-again');
+});
+
+test('the Plan form', async ({ openApp }) => {
+  const page = await openApp(await getDemoMember('Clara'), {
+    route: 'PlanForm',
+  });
+  await captureScreen(page, 'plans/form', {
+    variants: [...MAIN_VARIANTS, 'keyboard'],
+  });
+  await getButton(page, 'Create Plan').click();
+  await page.getByText('Name the area.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plans/form-errors');
+  await page
+    .getByRole('switch', { name: 'Auto-approve' })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plans/form-end');
+  await page.getByRole('switch', { name: 'Vibe Mode' }).click();
+  await captureScreen(page, 'plans/form-vibe');
+});

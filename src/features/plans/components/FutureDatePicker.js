@@ -1,0 +1,32 @@
+import { addDays } from 'date-fns';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import rules from '../../../constants/rules.json';
+import { getLocale } from '../../../i18n/format';
+import { useServices } from '../../../services/ServicesContext';
+
+/** The platform's picker, open while mounted, bounded to the dates that a Plan may have. */
+export function FutureDatePicker({ mode, title, value, onChange, onClose }) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const [now] = useState(() => new Date());
+  return (
+    <DateTimePicker
+      visible
+      mode={mode}
+      title={title}
+      value={value ?? now}
+      minimumDate={now}
+      maximumDate={addDays(now, rules.limits.planMaxDaysAhead)}
+      locale={getLocale()}
+      confirmLabel={t('common.done')}
+      cancelLabel={t('common.cancel')}
+      onConfirm={date => {
+        onClose();
+        onChange(date);
+      }}
+      onCancel={onClose}
+    />
+  );
+}

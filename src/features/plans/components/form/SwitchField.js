@@ -1,0 +1,25 @@
+import { useController } from 'react-hook-form';
+
+import { SwitchRow } from '../../../../components/common';
+import { createStyles, radius, spacing } from '../../../../constants/theme';
+
+export function SwitchField({ control, name, ...props }) {
+  const styles = useStyles();
+  const { field } = useController({ control, name });
+  return (
+    <SwitchRow
+      value={field.value}
+      onValueChange={field.onChange}
+      style={styles.row}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    paddingVertical: spacing.ms,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+}));
