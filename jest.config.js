@@ -18,6 +18,7 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/testing/mockNativeModules.js',
+    '<rootDir>/src/services/native/testing/mockDeviceLibraries.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setUpTests.js'],
   transformIgnorePatterns: [

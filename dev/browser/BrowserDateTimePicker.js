@@ -6,6 +6,7 @@ import {
   setMinutes,
   setMonth,
   setYear,
+  startOfMinute,
 } from 'date-fns';
 import { useState } from 'react';
 import { Modal } from 'react-native';
@@ -88,7 +89,7 @@ function PickerSheet({
   onConfirm,
   onCancel,
 }) {
-  const [date, setDraftDate] = useState(value);
+  const [date, setDraftDate] = useState(startOfMinute(value));
 
   function handleConfirm() {
     onConfirm(clamp(date, { start: minimumDate, end: maximumDate }));

@@ -25,6 +25,7 @@ export function PickerWheel({ label, options, value, onChange }) {
       role="listbox"
       aria-label={label}
       tabIndex={0}
+      // eslint-disable-next-line react/no-unknown-property -- React 19 supports this event.
       onScrollEnd={handleScrollEnd}
     >
       {options.map(option => (

@@ -2,7 +2,7 @@ const MAX_BYTE_COUNT = 8_000_000;
 const ENTRY_POINT_PATH = '/index.js';
 const FORBIDDEN_PATH_PATTERNS = [
   /^\/dev\//,
-  /^\/src\/testing\//,
+  /^\/src\/(.+\/)?testing\//,
   /\/node_modules\/react-native-web\//,
 ];
 
