@@ -12,6 +12,8 @@ import {
   signInToConsole,
 } from '../support/console';
 
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 // The queue's title, and the demo member who has an item in it.
 const QUEUE_ITEMS = {
   Verifications: 'Wanda',
@@ -68,7 +70,9 @@ test.describe('console', () => {
     await captureDialog(page, 'reports-remove', 'r');
     await captureDialog(page, 'reports-suspend', 's');
     await captureDialog(page, 'reports-ban', 'b');
-    await capturePage(page, 'reports-review', { variants: ['small'] });
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await capturePage(page, 'reports-review-phone');
+    await page.setViewportSize(CONSOLE_VIEWPORT);
 
     // Other areas' screenshots need the items of the remaining queues.
     await openQueueItem(page, 'Messages', 'Kim');
@@ -90,7 +94,7 @@ test.describe('console', () => {
     await page.getByRole('table').getByRole('link').first().click();
     await page.getByLabel('Link').fill('http://example.com');
     await page.getByRole('button', { name: 'Save promotion' }).click();
-    await expect(page.getByText('Enter a valid URL.')).toBeVisible();
+    await expect(page.getByText('starts with https')).toBeVisible();
     await capturePage(page, 'promotion-refused');
     await capturePath(page, 'promotion-new', '/console/promotions/new');
     await capturePath(page, 'audit-log', '/console/audit-log');

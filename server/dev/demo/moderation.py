@@ -52,6 +52,7 @@ def load_verifications() -> None:
     ]:
         applicant = create_member(
             state=UserState.PENDING_REVIEW,
+            email=f"{first_name.lower()}@example.com",
             first_name=first_name,
             age=age,
             portrait_number=portrait_number,
@@ -62,6 +63,7 @@ def load_verifications() -> None:
 
 def load_reports(members: DemoMembers, moderator: Moderator) -> None:
     seller = create_member(
+        email="kim@example.com",
         first_name="Kim",
         age=33,
         portrait_number=60,
@@ -113,7 +115,9 @@ def load_photos(members: DemoMembers) -> None:
 
 
 def load_appeal(members: DemoMembers, moderator: Moderator) -> None:
-    appellant = create_member(first_name="Vera", age=38, portrait_number=64)
+    appellant = create_member(
+        email="vera@example.com", first_name="Vera", age=38, portrait_number=64
+    )
     reporter = members.get_by_name("Sunita")
     message = create_conversation(
         appellant,
@@ -134,7 +138,11 @@ def load_appeal(members: DemoMembers, moderator: Moderator) -> None:
         moderator=moderator,
         target_id=appellant.id,
         report_ids=[report.id],
-        decision=Decision(sanction_kind=SanctionKind.SUSPENSION, reason=Reason.HARASSMENT),
+        decision=Decision(
+            sanction_kind=SanctionKind.SUSPENSION,
+            reason=Reason.HARASSMENT,
+            suspension_duration=timedelta(days=7),
+        ),
     )
     create_appeal(
         user=appellant,

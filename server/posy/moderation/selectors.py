@@ -1,11 +1,16 @@
+from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Case, F, Q, QuerySet, When
 from django.utils import timezone
 
 from posy.accounts.models import Block, User, UserState
 from posy.common.errors import NotFoundError
+from posy.discovery.models import Match
+from posy.discovery.selectors import list_matches
 from posy.moderation.models import Appeal, Report, ReportStatus, Sanction, SanctionKind
+
+FORMER_MATCH_REPORTING_PERIOD = timedelta(days=90)
 
 
 def get_target_for_user(*, user: User, target_id: UUID) -> User:
@@ -26,6 +31,27 @@ def get_target_for_user(*, user: User, target_id: UUID) -> User:
 
 def get_blocks_made_by(user: User) -> QuerySet[Block]:
     return user.blocks_made.exclude(blocked__state=UserState.DELETED).select_related("blocked")
+
+
+def get_former_matches(user: User) -> QuerySet[Match]:
+    """Return her recently ended matches, with `other_id` and `other_first_name`.
+
+    A member who blocked her is listed like one who unmatched, so that neither hides abuse.
+    """
+
+    def select_other_field(name: str) -> Case:
+        return Case(When(user_a=user, then=F(f"user_b__{name}")), default=F(f"user_a__{name}"))
+
+    return (
+        list_matches(user_id=user.id)
+        .annotate(
+            other_id=select_other_field("id"),
+            other_first_name=select_other_field("first_name"),
+            other_state=select_other_field("state"),
+        )
+        .filter(ended_at__gt=timezone.now() - FORMER_MATCH_REPORTING_PERIOD)
+        .exclude(other_state=UserState.DELETED)
+    )
 
 
 def get_open_reports(target: User) -> QuerySet[Report]:

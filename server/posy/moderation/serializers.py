@@ -20,6 +20,14 @@ class ReportSerializer(serializers.Serializer):
     id = serializers.UUIDField()
 
 
+class FormerMatchSerializer(serializers.Serializer):
+    """Holds no photo, because the other member may have blocked the caller."""
+
+    user_id = serializers.UUIDField(source="other_id")
+    first_name = serializers.CharField(source="other_first_name")
+    ended_at = serializers.DateTimeField()
+
+
 class BlockInputSerializer(serializers.Serializer):
     user_id = serializers.UUIDField()
 

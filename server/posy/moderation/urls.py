@@ -6,6 +6,7 @@ from posy.moderation.public import views as public_views
 
 urlpatterns = [
     path("reports", views.ReportListView.as_view()),
+    path("reports/former-matches", views.FormerMatchListView.as_view()),
     path("blocks", views.BlockListView.as_view()),
     path("blocks/<uuid:user_id>", views.BlockDetailView.as_view()),
     path("me", views.AccountView.as_view()),

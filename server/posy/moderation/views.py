@@ -11,13 +11,14 @@ from posy.common.pagination import CURSOR_PARAMETER, get_page_serializer, pagina
 from posy.common.permissions import IsUnrestricted
 from posy.common.requests import MemberRequest
 from posy.common.validation import parse_input
-from posy.moderation.selectors import find_current_appeal, get_blocks_made_by
+from posy.moderation.selectors import find_current_appeal, get_blocks_made_by, get_former_matches
 from posy.moderation.serializers import (
     AppealInputSerializer,
     BlockInputSerializer,
     BlockResultSerializer,
     BlockSerializer,
     CurrentAppealSerializer,
+    FormerMatchSerializer,
     ReportInputSerializer,
     ReportSerializer,
 )
@@ -28,6 +29,7 @@ from posy.moderation.services.reports import create_report
 from posy.moderation.services.sanctions import acknowledge_warning
 
 BlockPageSerializer = get_page_serializer(BlockSerializer)
+FormerMatchPageSerializer = get_page_serializer(FormerMatchSerializer)
 
 
 class ReportListView(APIView):
@@ -40,6 +42,20 @@ class ReportListView(APIView):
         data = parse_input(ReportInputSerializer, request.data)
         report = create_report(reporter=request.user, **data)
         return Response(ReportSerializer(report).data, status=201)
+
+
+class FormerMatchListView(APIView):
+    @extend_schema(
+        operation_id="listFormerMatches",
+        parameters=[CURSOR_PARAMETER],
+        responses=FormerMatchPageSerializer,
+    )
+    def get(self, request: MemberRequest) -> Response:
+        """List the members whose chat with the caller closed, so that she can report them."""
+        matches, next_cursor = paginate(
+            request, get_former_matches(request.user), ordering=("-ended_at",)
+        )
+        return Response(FormerMatchPageSerializer({"results": matches, "next": next_cursor}).data)
 
 
 class BlockListView(APIView):

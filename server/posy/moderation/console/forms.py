@@ -6,9 +6,11 @@ import django_filters
 from django import forms
 from django.contrib.auth import authenticate
 from django.contrib.postgres.forms import SimpleArrayField
+from django.utils.translation import get_language_info
 from django_otp import devices_for_user, verify_token
 from django_otp.models import Device
 
+from posy.accounts.catalog import LANGUAGES
 from posy.accounts.models import Moderator, RejectionReason
 from posy.billing.models import Promotion
 from posy.common.blocked_terms import normalize_term
@@ -71,7 +73,7 @@ class DecisionForm(forms.Form):
     content_ids = ContentIdsField(required=False)
     reason = forms.ChoiceField(choices=Reason.choices, required=False)
     duration_days = forms.TypedChoiceField(
-        choices=SUSPENSION_DURATIONS, coerce=int, required=False, empty_value=0
+        choices=SUSPENSION_DURATIONS, coerce=int, required=False, empty_value=None
     )
     # A browser counts a line break as one character and submits it as two.
     note = forms.CharField(max_length=2 * NOTE_LENGTH, required=False)
@@ -95,7 +97,7 @@ class DecisionForm(forms.Form):
             sanction_kind=SanctionKind(data["action"]) if is_sanction else None,
             reason=data["reason"],
             note=data["note"],
-            suspension_duration=timedelta(days=data["duration_days"]),
+            suspension_duration=timedelta(days=data["duration_days"] or 0),
         )
 
 
@@ -122,7 +124,14 @@ class BlockedTermForm(forms.Form):
 
 
 class PromotionForm(forms.ModelForm):
-    url = forms.URLField(label="Link", assume_scheme="https", help_text="An https address.")
+    url = forms.URLField(label="Link", assume_scheme="https")
+    language = forms.ChoiceField(
+        choices=[
+            ("", "Every language"),
+            *((code, get_language_info(code)["name"]) for code in LANGUAGES),
+        ],
+        required=False,
+    )
 
     class Meta:
         model = Promotion
@@ -135,6 +144,7 @@ class PromotionForm(forms.ModelForm):
             "is_active": "Show to free members",
         }
         help_texts = {"ends_at": "Leave empty to keep it running."}
+        error_messages = {"url": {"invalid": "Enter a link that starts with https://."}}
         widgets = {
             "body": forms.Textarea(attrs={"rows": 2}),
             "ends_at": forms.DateTimeInput(

@@ -66,7 +66,8 @@ class Queue:
 
 
 def order_by_age(queryset: QuerySet[Any]) -> QuerySet[Any]:
-    return queryset.annotate(waiting_since=F("created_at")).order_by("created_at", "id")
+    annotated: QuerySet[Any] = queryset.annotate(waiting_since=F("created_at"))
+    return annotated.order_by("created_at", "id")
 
 
 def get_pending_verifications() -> QuerySet[Verification]:

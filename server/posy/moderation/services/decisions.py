@@ -28,7 +28,7 @@ class Decision:
     sanction_kind: SanctionKind | None = None
     reason: str = ""
     note: str = ""
-    suspension_duration: timedelta = timedelta(days=7)
+    suspension_duration: timedelta = timedelta()
 
     @property
     def is_dismissal(self) -> bool:

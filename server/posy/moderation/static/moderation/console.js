@@ -19,7 +19,7 @@ function closeDialog(event) {
 function findShortcutTarget(key) {
   const activeDialog = document.querySelector('dialog[open]');
   return [...document.querySelectorAll('[data-shortcut]')].find(
-    (element) =>
+    element =>
       element.dataset.shortcut === key &&
       element.closest('dialog') === activeDialog,
   );

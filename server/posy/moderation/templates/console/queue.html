@@ -45,6 +45,6 @@
     </div>
     {% include "console/partials/pagination.html" %}
   {% else %}
-    {% include "console/partials/empty_state.html" with icon_name=queue.slug art_color=queue.art_color title="All caught up" text="Nothing is waiting here. The numbers in the sidebar show where you can help next." %}
+    {% include "console/partials/empty_state.html" with icon_name=queue.slug art_color=queue.art_color title="All caught up" text="Nothing is waiting here. The numbers in the menu show where you can help next." %}
   {% endif %}
 {% endblock %}

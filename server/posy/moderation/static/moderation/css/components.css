@@ -71,7 +71,7 @@ legend {
   font-weight: 700;
 }
 
-.field :is(input:not([type='checkbox']), select, textarea) {
+.field :where(input:not([type='checkbox']), select, textarea) {
   width: 100%;
   min-height: 48px;
   padding: 10px 16px;
@@ -79,6 +79,18 @@ legend {
   border-radius: var(--radius-control);
   background: var(--surface);
   resize: vertical;
+}
+
+.field :focus-visible {
+  outline: 2px solid var(--primary-text);
+  outline-offset: -1px;
+}
+
+.field select {
+  padding-inline-end: 44px;
+  background: var(--surface) url('../chevron-down.svg') no-repeat right 12px
+    center;
+  appearance: none;
 }
 
 .field [aria-invalid='true'] {
@@ -134,6 +146,7 @@ input:is([type='checkbox'], [type='radio']) {
   background: var(--fill);
   font-size: 0.8125rem;
   font-weight: 700;
+  vertical-align: middle;
   white-space: nowrap;
 }
 

@@ -259,24 +259,42 @@ dialog h2 {
     display: block;
   }
 
-  .sidebar-content {
+  .sidebar-content.stack {
+    display: grid;
+    grid-template-columns: 1fr auto;
+    gap: 8px;
     height: auto;
+    padding: 12px 16px;
   }
 
   .sidebar nav {
     display: flex;
-    flex-wrap: wrap;
+    grid-area: 2 / 1 / auto / -1;
+    overflow-x: auto;
   }
 
-  .sidebar nav h2 {
+  .sidebar nav h2,
+  .sidebar-content > :is(.grow, button),
+  .sidebar-account .grow,
+  kbd {
     display: none;
   }
 
   .sidebar-link {
+    flex: none;
     width: auto;
+  }
+
+  .sidebar-account {
+    padding: 0;
+    border: 0;
   }
 
   main {
     padding: 16px;
+  }
+
+  .page-header > .grow {
+    flex-basis: 13rem;
   }
 }

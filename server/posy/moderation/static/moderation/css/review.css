@@ -7,6 +7,11 @@
   gap: 16px;
 }
 
+.review > :last-child {
+  position: sticky;
+  top: 16px;
+}
+
 .decision > .button,
 .decision > form > .button {
   width: 100%;
@@ -19,7 +24,7 @@
 
 .documents {
   display: grid;
-  grid-template-columns: 3fr 5fr;
+  grid-template-columns: 240px minmax(0, 1fr);
   gap: 16px;
 }
 
@@ -94,7 +99,7 @@ blockquote {
 
 .message {
   align-self: start;
-  max-width: 80%;
+  max-width: max(80%, 14rem);
   padding: 8px 14px;
   border: 1px solid var(--divider);
   border-radius: 18px 18px 18px 6px;
