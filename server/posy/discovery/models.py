@@ -57,6 +57,7 @@ class Match(BaseModel):
     user_b = models.ForeignKey(User, models.CASCADE, related_name="+")
     state = models.CharField(max_length=9, choices=MatchState, default=MatchState.ACTIVE)
     channel = models.OneToOneField(Channel, models.PROTECT, related_name="+")
+    ended_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = (

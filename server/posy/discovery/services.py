@@ -125,7 +125,8 @@ def create_pending_matches(*, user: User) -> None:
 
 def close_match(match: Match, state: str) -> None:
     match.state = state
-    match.save(update_fields=["state"])
+    match.ended_at = timezone.now()
+    match.save(update_fields=["state", "ended_at"])
     close_direct_channel(channel_id=match.channel_id)
     # A block sends this event itself, whether or not the two had matched.
     if state == MatchState.UNMATCHED:

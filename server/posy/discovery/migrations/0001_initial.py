@@ -59,6 +59,7 @@ class Migration(migrations.Migration):
                         max_length=9,
                     ),
                 ),
+                ("ended_at", models.DateTimeField(null=True)),
                 (
                     "channel",
                     models.OneToOneField(
