@@ -44,25 +44,32 @@ const EVENT_HANDLERS = {
   user_unavailable: () => refreshChannels(),
 };
 
-/** Opens the WebSocket that every feature shares, and keeps the chat stores in step with it. */
-export function startSync({ services, stage }) {
-  if (stage === 'restricted') {
-    return () => {};
-  }
+function startConnection(apiUrl) {
   const { token } = useSessionStore.getState();
-  const disconnect = connectRealtime({ apiUrl: services.config.apiUrl, token });
-  const stopFunctions = [
+  const disconnect = connectRealtime({ apiUrl, token });
+  return [
     disconnect,
+    onReconnect(verifyConnection),
     // React stops this sync a render after a log-out; no event may reach the cleared stores until then.
     useSessionStore.subscribe(
       session => session.token !== token && disconnect(),
     ),
-    onReconnect(verifyConnection),
-    ...Object.entries(EVENT_HANDLERS).map(([eventType, handler]) =>
-      subscribe(eventType, handler),
-    ),
   ];
+}
+
+function startChatSubscriptions() {
   // Without a socket yet, this gives the restored entries their retry icon.
   flushOutbox();
+  return Object.entries(EVENT_HANDLERS).map(([eventType, handler]) =>
+    subscribe(eventType, handler),
+  );
+}
+
+/** Opens the WebSocket that every feature shares, and keeps a member's chats in step with it. */
+export function startSync({ services, stage }) {
+  const stopFunctions = [
+    ...(stage === 'restricted' ? [] : startConnection(services.config.apiUrl)),
+    ...(stage === 'member' ? startChatSubscriptions() : []),
+  ];
   return () => stopFunctions.forEach(stop => stop());
 }
