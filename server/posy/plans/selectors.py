@@ -46,7 +46,7 @@ def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> Plan:
 
 def get_plan_detail(*, plan_id: UUID, user: User) -> Plan:
     """Return the Plan with the annotations that `PlanDetailSerializer` reads."""
-    hosted_plans = Plan.objects.filter(host=OuterRef("host"), vibe_mode=False, cancelled_at=None)
+    hosted_plans = Plan.objects.filter(host=OuterRef("host"), starts_at__lte=timezone.now(), cancelled_at=None)
     blocked_attendees = PlanMember.objects.filter(
         plan=OuterRef("id"),
         status=MemberStatus.APPROVED,

@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import { subscribe } from '../../services/realtime';
 import { logError } from '../../utils/logger';
+import { useSettingsStore } from '../settings/store/useSettingsStore';
 import { selectPlansWithMember } from './store/planCache';
 import { scheduleReminders } from './store/reminderActions';
 import { usePlansStore } from './store/usePlansStore';
@@ -20,8 +21,11 @@ function reloadPlansWithMember({ userId }) {
 
 function updateReminders() {
   const { upcomingPlans } = usePlansStore.getState();
+  const { notificationPreferences } = useSettingsStore.getState();
   if (upcomingPlans) {
-    scheduleReminders(upcomingPlans);
+    scheduleReminders(
+      notificationPreferences?.plans === false ? [] : upcomingPlans,
+    );
   }
 }
 
@@ -31,12 +35,14 @@ export function startSync({ stage }) {
     return () => {};
   }
   reloadUpcomingPlans();
+  useSettingsStore.getState().loadNotificationPreferences().catch(logError);
   i18n.on('languageChanged', updateReminders);
   const stopFunctions = [
     () => i18n.off('languageChanged', updateReminders),
     subscribe('connected', reloadUpcomingPlans),
     subscribe('plan_update', ({ planId }) => reloadPlan(planId)),
     subscribe('user_unavailable', reloadPlansWithMember),
+    useSettingsStore.subscribe(updateReminders),
     usePlansStore.subscribe((state, previousState) => {
       if (state.upcomingPlans !== previousState.upcomingPlans) {
         updateReminders();

@@ -179,3 +179,11 @@ def test_query_count_is_constant(client, viewer, django_assert_num_queries, path
 
     with django_assert_num_queries(3):
         client.get(path.format(id=plan.id))
+
+
+def test_hosted_count_holds_only_plans_that_took_place(client):
+    plan = create_meetup()
+    move_to_past(create_meetup(plan.host))
+    create_vibe_group(plan.host)
+
+    assert client.get(f"/plans/{plan.id}").json()["host"]["hostedCount"] == 1

@@ -21,5 +21,5 @@ export function ButtonRow({ buttons }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.ms },
 });

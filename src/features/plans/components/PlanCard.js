@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AvatarStack, Badge, Card, Text } from '../../../components/common';
+import {
+  AvatarStack,
+  Badge,
+  Card,
+  Text,
+  Touchable,
+} from '../../../components/common';
 import { radius, sizes, spacing } from '../../../constants/theme';
 import {
   formatDateTime,
@@ -15,8 +21,24 @@ import { isClosed } from '../model/planState';
 import { formatArea, formatSeats } from '../model/planText';
 import { CategoryArt } from './CategoryArt';
 
-/** Under a day heading, `showDate={false}` shortens the date to the weekday. */
-export function PlanCard({ plan, showDate = true, compact = false, style }) {
+function getHeadingColor(plan) {
+  if (isClosed(plan)) {
+    return 'textSecondary';
+  }
+  return plan.vibeMode ? 'premium' : 'primary';
+}
+
+/**
+ * Under a day heading, `showDate={false}` shortens the date to the weekday.
+ * `actions` are buttons below the pressable summary.
+ */
+export function PlanCard({
+  plan,
+  showDate = true,
+  compact = false,
+  actions,
+  style,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsNarrow() || compact;
@@ -28,55 +50,61 @@ export function PlanCard({ plan, showDate = true, compact = false, style }) {
   const area = formatArea(plan);
   const seats = formatSeats(plan);
 
-  return (
-    <Card
-      aria-label={joinDetails([plan.title, heading, area, seats, badge?.label])}
-      onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
-      style={[styles.card, isCompact && styles.compactCard, style]}
-    >
-      <CategoryArt
-        category={plan.category}
-        size={isCompact ? sizes.artSm : sizes.art}
-        borderRadius={isCompact ? radius.sm : radius.md}
-      />
-      <View style={styles.content}>
-        <Text variant="captionStrong" color={getHeadingColor(plan)}>
-          {heading}
+  const footer = (
+    <View style={styles.footer}>
+      <View style={styles.seats}>
+        <AvatarStack users={plan.members} max={badge && !isCompact ? 2 : 3} />
+        <Text variant="caption" color="textSecondary" style={styles.seatsText}>
+          {seats}
         </Text>
-        <Text variant="item" numberOfLines={2}>
-          {plan.title}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {area}
-        </Text>
-        <View style={styles.footer}>
-          <View style={styles.seats}>
-            <AvatarStack users={plan.members} />
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={styles.seatsText}
-            >
-              {seats}
-            </Text>
-          </View>
-          {badge && <Badge {...badge} />}
-        </View>
       </View>
+      {badge && <Badge {...badge} />}
+    </View>
+  );
+
+  return (
+    <Card style={[styles.card, style]}>
+      <Touchable
+        aria-label={joinDetails([
+          plan.title,
+          heading,
+          area,
+          seats,
+          badge?.label,
+        ])}
+        onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+        style={styles.summary}
+      >
+        <View style={styles.row}>
+          <CategoryArt
+            category={plan.category}
+            size={isCompact ? sizes.artSm : sizes.art}
+            borderRadius={isCompact ? radius.sm : radius.md}
+          />
+          <View style={styles.content}>
+            <Text variant="captionStrong" color={getHeadingColor(plan)}>
+              {heading}
+            </Text>
+            <Text variant="item" numberOfLines={2}>
+              {plan.title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {area}
+            </Text>
+            {!isCompact && footer}
+          </View>
+        </View>
+        {isCompact && footer}
+      </Touchable>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </Card>
   );
 }
 
-function getHeadingColor(plan) {
-  if (isClosed(plan)) {
-    return 'textSecondary';
-  }
-  return plan.vibeMode ? 'premium' : 'primary';
-}
-
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  compactCard: { alignItems: 'flex-start' },
+  card: { padding: 0 },
+  summary: { gap: spacing.xs, padding: spacing.ms, borderRadius: radius.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
   content: { flex: 1 },
   footer: {
     flexDirection: 'row',
@@ -93,4 +121,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   seatsText: { flexShrink: 1 },
+  actions: { padding: spacing.ms, paddingTop: 0 },
 });

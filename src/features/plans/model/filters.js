@@ -44,6 +44,10 @@ export function hasDateFilter({ vibeMode, date }) {
   return !vibeMode && date !== 'any';
 }
 
+export function hasFilter(filters) {
+  return hasDateFilter(filters) || filters.categories.length > 0;
+}
+
 export function toQueryParams(filters) {
   const { vibeMode, categories, radiusKm, date } = filters;
   const params = { vibeMode, radiusKm, category: categories };

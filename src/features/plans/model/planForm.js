@@ -1,5 +1,5 @@
 import { addDays, addWeeks, differenceInWeeks, isFuture, set } from 'date-fns';
-import { date, number, object } from 'yup';
+import { date, lazy, mixed, number, object } from 'yup';
 
 import rules from '../../../constants/rules.json';
 import { i18n } from '../../../i18n';
@@ -14,9 +14,9 @@ export function createPlanSchema(savedPlan) {
   const isSavedStart = value =>
     value.getTime() === Date.parse(savedPlan?.startsAt);
   const ignoreForVibeGroups = schema =>
-    date()
-      .nullable()
-      .when('vibeMode', { is: false, then: () => schema });
+    lazy((value, { parent }) =>
+      parent.vibeMode ? mixed().nullable() : schema,
+    );
 
   return object({
     title: createTextSchema({
@@ -30,7 +30,9 @@ export function createPlanSchema(savedPlan) {
       maxGraphemes: limits.areaNameLength,
       requiredMessage: 'plans.form.areaRequired',
     }),
-    spotText: createTextSchema({ maxGraphemes: limits.spotLength }),
+    spotText: ignoreForVibeGroups(
+      createTextSchema({ maxGraphemes: limits.spotLength }),
+    ),
     startsAt: ignoreForVibeGroups(
       date()
         .required('plans.form.startRequired')

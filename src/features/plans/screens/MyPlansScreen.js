@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ART } from '../../../assets/art';
@@ -34,10 +34,11 @@ const SCROLL_ANCHORING = { disabled: true };
 
 function renderPlan({ item: plan }) {
   return (
-    <View style={styles.row}>
-      <PlanCard plan={plan} />
-      {plan.state === 'past' && <FollowUpButtons planId={plan.id} />}
-    </View>
+    <PlanCard
+      plan={plan}
+      actions={plan.state === 'past' && <FollowUpButtons planId={plan.id} />}
+      style={styles.card}
+    />
   );
 }
 
@@ -110,5 +111,5 @@ export function MyPlansScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   segments: { marginHorizontal: spacing.md, marginBottom: spacing.md },
-  row: { gap: spacing.sm, paddingBottom: spacing.ms },
+  card: { marginBottom: spacing.ms },
 });

@@ -32,6 +32,10 @@ function NewPlanForm({ source, title, ...formProps }) {
       vibeMode: values.vibeMode,
       ...source,
     });
+    // She may have gone back while the request was running.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (source?.directChannelId) {
       navigation.goBack();
     } else {
@@ -67,7 +71,9 @@ function EditPlanForm({ plan }) {
 
   async function submitChanges(values) {
     await updatePlan(plan.id, getChangedFields(savedValues, values));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -70,7 +70,7 @@ export function JoinRequests({ plan }) {
           name: declineSheet.target?.firstName,
         })}
         message={t('plans.requests.declineMessage')}
-        confirmLabel={t('plans.requests.decline')}
+        confirmLabel={t('plans.requests.declineConfirm')}
         onConfirm={() => declineJoinRequest(plan.id, declineSheet.target.id)}
       />
     </>
@@ -78,5 +78,5 @@ export function JoinRequests({ plan }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.ms, marginTop: spacing.sm },
+  section: { gap: spacing.ms, marginVertical: spacing.xs },
 });

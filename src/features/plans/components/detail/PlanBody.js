@@ -59,10 +59,11 @@ export function PlanBody({ plan, request, onConfirmLeave }) {
         <AttendanceCard plan={plan} onLeave={onConfirmLeave} />
       )}
       <PlanFacts plan={plan} />
+      {Boolean(plan.description) && <Text>{plan.description}</Text>}
       {isAttending && isHost(plan) && !hasStarted(plan) && (
         <JoinRequests plan={plan} />
       )}
-      {Boolean(plan.description) && <Text>{plan.description}</Text>}
+
       {isAttending && !plan.vibeMode && <MeetupTools plan={plan} />}
       <PlanMembers plan={plan} />
     </View>

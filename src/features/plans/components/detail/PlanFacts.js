@@ -99,7 +99,7 @@ export function PlanFacts({ plan }) {
 
 const styles = StyleSheet.create({
   facts: { gap: spacing.ms },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  texts: { flex: 1 },
+  fact: { flexDirection: 'row', gap: spacing.ms },
+  texts: { flex: 1, justifyContent: 'center' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, ScreenHeader } from '../../../../components/common';
@@ -12,6 +12,7 @@ export function PlanHeader({ title, isOpaque, onMenuPress }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const variant = isOpaque ? 'outline' : 'surface';
   return (
     <View
@@ -21,6 +22,8 @@ export function PlanHeader({ title, isOpaque, onMenuPress }) {
         { paddingTop: insets.top },
       ]}
     >
+      {/* The art is light in both palettes. */}
+      {isFocused && !isOpaque && <StatusBar barStyle="dark-content" />}
       <ScreenHeader
         title={isOpaque ? title : undefined}
         leading={

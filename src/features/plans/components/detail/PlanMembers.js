@@ -67,7 +67,7 @@ export function PlanMembers({ plan }) {
       member={host}
       caption={joinDetails([
         t('plans.members.host'),
-        host.hostedCount > 1 &&
+        host.hostedCount > 0 &&
           t('plans.members.hostedCount', { count: host.hostedCount }),
       ])}
     />

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '../../../../components/common';
 import { FieldFrame } from '../../../../components/common/FieldFrame';
@@ -13,10 +13,14 @@ import {
 import { CATEGORIES } from '../../model/categories';
 import { CategoryArt } from '../CategoryArt';
 
+const LARGE_FONT_SCALE = 1.2;
+
 export function CategoryField({ control }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field } = useController({ control, name: 'category' });
+  const columnCount =
+    useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 3;
   const label = t('plans.form.category');
 
   return (
@@ -30,7 +34,11 @@ export function CategoryField({ control }) {
               role="radio"
               aria-checked={isSelected}
               onPress={() => field.onChange(category)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                { flexBasis: `${90 / columnCount}%` },
+                isSelected && styles.selected,
+              ]}
             >
               <CategoryArt
                 category={category}
@@ -54,13 +62,13 @@ export function CategoryField({ control }) {
 
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Three in a row, and fewer when a label needs the room.
+
   option: {
     flexGrow: 1,
-    minWidth: '30%',
+
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: sizes.borderThick,
     borderColor: colors.transparent,

@@ -11,7 +11,7 @@ import { TimeFields } from './TimeFields';
 
 const { limits } = rules;
 
-export function PlanFields({ control, vibeMode }) {
+export function PlanFields({ control, vibeMode, scrollRef }) {
   const { t } = useTranslation();
   const { config } = useServices();
   return (
@@ -28,7 +28,7 @@ export function PlanFields({ control, vibeMode }) {
         maxGraphemes={limits.planTitleLength}
       />
       <CategoryField control={control} />
-      {!vibeMode && <TimeFields control={control} />}
+      {!vibeMode && <TimeFields control={control} scrollRef={scrollRef} />}
       <FormTextField
         control={control}
         name="areaName"

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +31,7 @@ export function PlanForm({
     mode: 'onChange',
     resolver: yupResolver(createPlanSchema(savedPlan)),
   });
+  const scrollRef = useRef(null);
   const vibeMode = useWatch({ control, name: 'vibeMode' });
   const { title, submitLabel } = getTexts(vibeMode);
   const submit = useAction(handleSubmit(onSubmit), {
@@ -40,11 +42,14 @@ export function PlanForm({
   const hasFieldErrors =
     formState.submitCount > 0 && Object.keys(formState.errors).length > 0;
   const requestError =
-    submit.error && !submit.error.fields && getErrorMessage(submit.error);
+    submit.error &&
+    submit.error.code !== 'invalid_input' &&
+    getErrorMessage(submit.error);
 
   return (
     <FormScreen
       title={title}
+      scrollRef={scrollRef}
       footer={
         <>
           <ErrorText align="center">
@@ -68,7 +73,7 @@ export function PlanForm({
           subtitle={t('plans.vibeModeHint')}
         />
       )}
-      <PlanFields control={control} vibeMode={vibeMode} />
+      <PlanFields control={control} vibeMode={vibeMode} scrollRef={scrollRef} />
       <UnsavedChangesGuard isDirty={formState.isDirty && !submit.isPending} />
     </FormScreen>
   );

@@ -1,8 +1,8 @@
 import { addHours, addMilliseconds, startOfMinute } from 'date-fns';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, PickerField } from '../../../../components/common';
 import { spacing } from '../../../../constants/theme';
@@ -13,12 +13,31 @@ import { FutureDatePicker } from '../FutureDatePicker';
 
 const SUGGESTED_DURATION_HOURS = 2;
 
-function TimeField({ controller, label, icon, suggestion, onChange }) {
+function TimeField({
+  controller,
+  label,
+  icon,
+  suggestion,
+  scrollRef,
+  onChange,
+}) {
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { value } = controller.field;
+  const { value, ref: registerField } = controller.field;
+  const offset = useRef(0);
+  // The form "focuses" its first invalid field. A picker has no focus, so it scrolls into view.
+  useEffect(() => {
+    registerField({
+      focus: () => scrollRef.current?.scrollTo({ y: offset.current }),
+    });
+  }, [registerField, scrollRef]);
+
   return (
-    <>
+    <View
+      onLayout={event => {
+        offset.current = event.nativeEvent.layout.y;
+      }}
+    >
       <PickerField
         label={label}
         icon={icon}
@@ -36,13 +55,17 @@ function TimeField({ controller, label, icon, suggestion, onChange }) {
           onClose={() => setIsPickerVisible(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
-export function TimeFields({ control }) {
+export function TimeFields({ control, scrollRef }) {
   const { t } = useTranslation();
-  const start = useController({ control, name: 'startsAt' });
+  const start = useController({
+    control,
+    name: 'startsAt',
+    rules: { deps: ['endsAt'] },
+  });
   const end = useController({ control, name: 'endsAt' });
   const startsAt = start.field.value;
   const endsAt = end.field.value;
@@ -60,6 +83,7 @@ export function TimeFields({ control }) {
     <>
       <TimeField
         controller={start}
+        scrollRef={scrollRef}
         label={t('plans.form.start')}
         icon="calendar-blank-outline"
         suggestion={suggestedStart}
@@ -67,6 +91,7 @@ export function TimeFields({ control }) {
       />
       <TimeField
         controller={end}
+        scrollRef={scrollRef}
         label={t('plans.form.end')}
         icon="clock-outline"
         suggestion={addHours(suggestedStart, SUGGESTED_DURATION_HOURS)}

@@ -4,14 +4,14 @@ import { ART } from '../../../../assets/art';
 import { EmptyState } from '../../../../components/common';
 import rules from '../../../../constants/rules.json';
 import { formatDistance } from '../../../../i18n/format';
-import { DEFAULT_FILTERS, hasDateFilter } from '../../model/filters';
+import { DEFAULT_FILTERS, hasFilter } from '../../model/filters';
 
 const { maxRadiusKm } = rules.limits;
 
 export function NoPlans({ filters, onFiltersChange, createAction }) {
   const { t } = useTranslation();
 
-  if (hasDateFilter(filters) || filters.categories.length > 0) {
+  if (hasFilter(filters)) {
     const { date, categories } = DEFAULT_FILTERS;
     return (
       <EmptyState

@@ -13,6 +13,7 @@ import rules from '../../../../constants/rules.json';
 import { sizes, spacing } from '../../../../constants/theme';
 import { formatDay, formatDistance } from '../../../../i18n/format';
 import { PromotionCard } from '../../../subscription/components/PromotionCard';
+import { hasFilter } from '../../model/filters';
 import { buildListRows } from '../../model/listRows';
 import { PlanCard } from '../PlanCard';
 import { RecapCard } from './RecapCard';
@@ -68,7 +69,9 @@ export function PlanList({ list, filters, onFiltersChange }) {
       refreshing={list.request.isRefreshing}
       onRefresh={list.request.refresh}
       onEndReached={list.loadNextPage}
-      ListHeaderComponent={filters.vibeMode ? null : <RecapCard />}
+      ListHeaderComponent={
+        filters.vibeMode || hasFilter(filters) ? null : <RecapCard />
+      }
       ListFooterComponent={
         list.hasNextPage ? (
           list.isLoadingNextPage && <Spinner />
