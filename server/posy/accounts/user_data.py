@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Any
 
 from django.db import transaction
@@ -26,7 +27,9 @@ def delete_user_data(*, user: User) -> None:
     Blocks stay too, so that her messages remain hidden from the members who blocked her.
     """
     for identity in user.provider_identities.exclude(refresh_token=""):
-        revoke_apple_refresh_token.delay_on_commit(identity.client_id, identity.refresh_token)
+        transaction.on_commit(
+            partial(revoke_apple_refresh_token.delay, identity.client_id, identity.refresh_token)
+        )
     user.provider_identities.all().delete()
     user.session_tokens.all().delete()
     user.photos.all().delete()

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from posy.common import limits
@@ -15,8 +15,17 @@ FULL_MAX_EDGE = 1440
 THUMBNAIL_MAX_EDGE = 480
 JPEG_QUALITY = 82
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 # Pillow's plugins and libheif report damaged data with these unrelated exception types.
-DECODE_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
+DECODE_ERRORS = (OSError, SyntaxError, ValueError, EOFError, IndexError, RuntimeError)
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
@@ -54,9 +63,9 @@ def _decode_full_size(source: IO[bytes]) -> Image.Image:
         original.draft(None, _get_scaled_size(original, FULL_MAX_EDGE))
         original.load()
         scaled = _scale_down(_convert_to_opaque(original), FULL_MAX_EDGE)
-        scaled.info = original.info
         # Rotation and colour conversion come last, when the fewest pixels remain.
-        return _convert_to_srgb(ImageOps.exif_transpose(scaled))
+        upright = _apply_orientation(scaled, original.getexif().get(ExifTags.Base.Orientation, 1))
+        return _convert_to_srgb(upright, original.info.get("icc_profile"))
 
 
 def _build_pixel_limit_error() -> ApiError:
@@ -83,9 +92,14 @@ def _convert_to_opaque(image: Image.Image) -> Image.Image:
     return image if image.mode in ("RGB", "CMYK", "L") else image.convert("RGB")
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
+def _apply_orientation(image: Image.Image, orientation: int) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the other EXIF tags, and fails on malformed ones.
+    method = TRANSPOSE_BY_ORIENTATION.get(orientation)
+    return image if method is None else image.transpose(method)
+
+
+def _convert_to_srgb(image: Image.Image, profile: bytes | None) -> Image.Image:
     """Apply the colour profile (Display P3 on iPhones), because the output omits it."""
-    profile = image.info.get("icc_profile")
     if not profile:
         return image.convert("RGB")
     try:

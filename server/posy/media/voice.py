@@ -35,7 +35,7 @@ def process_voice_note(source: IO[bytes]) -> ProcessedVoiceNote:
     except MutagenError as error:
         raise ApiError("unsupported_audio", "file is not MP4 or WAV audio.") from error
 
-    duration_ms = round(audio.info.length * 1000)
+    duration_ms = round(audio.info.length * 1000) if audio.info else 0
     if duration_ms == 0:
         raise ApiError("unsupported_audio", "file has no audio track with a duration.")
     max_duration_ms = limits.VOICE_SECONDS * 1000 + DURATION_TOLERANCE_MS

@@ -7,6 +7,8 @@ const MAX_RESULT_COUNT = 20;
 // About 55 km. Beyond it, a city's name would misstate where the member is.
 const MAX_NEARBY_DEGREES = 0.5;
 
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
 let searchIndex = null;
 
 function toCity([name, countryCode, lat, lng]) {
@@ -14,8 +16,11 @@ function toCity([name, countryCode, lat, lng]) {
 }
 
 /** Lower case without accents or punctuation; each word follows a space. */
-function toSearchText(text) {
-  const words = removeAccents(text)
+export function toSearchText(text) {
+  // Decomposition drops most accents; removeAccents folds letters such as ł and ø.
+  const words = removeAccents(
+    text.normalize('NFD').replace(COMBINING_MARKS, ''),
+  )
     .toLowerCase()
     .split(/[\s.,'’-]+/);
   return ` ${words.filter(Boolean).join(' ')}`;

@@ -34,9 +34,9 @@ def sign_in_with_apple(
     claims = verify_apple_token(identity_token=identity_token, nonce=nonce)
     identity = _get_or_create_identity(IdentityProvider.APPLE, claims, language)
     if authorization_code and is_apple_api_configured():
-        store_apple_refresh_token.delay_on_commit(
-            str(identity.id), claims.client_id, authorization_code
-        )
+        arguments = (str(identity.id), claims.client_id, authorization_code)
+        # With `robust`, a broker outage is logged and the sign-in still succeeds.
+        transaction.on_commit(lambda: store_apple_refresh_token.delay(*arguments), robust=True)
     return _create_session(identity.user)
 
 

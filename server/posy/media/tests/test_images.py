@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageOps
 
 from posy.common.errors import ApiError
 from posy.media.images import process_image
@@ -34,6 +34,26 @@ def test_orientation_6_is_stored_upright():
 
     assert image.size == (300, 400)
     assert image.getpixel((150, 10)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_each_orientation_matches_pillow(orientation):
+    image = Image.new("RGB", (48, 32), "black")
+    image.paste("white", (0, 0, 16, 16))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    content = encode_image(image, exif=exif)
+
+    expected = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    assert ImageChops.difference(get_full_image(content), expected).getbbox() is None
+
+
+def test_malformed_exif_tag_is_ignored():
+    # Turns the GPS pointer into tag 0x010F (Make) with a float value instead of text.
+    content = build_rotated_jpeg().replace(b"\x88\x25\x00\x04", b"\x01\x0f\x00\x0b")
+
+    assert get_full_image(content).size == (300, 400)
 
 
 @pytest.mark.parametrize("variant", ["full", "thumbnail"])

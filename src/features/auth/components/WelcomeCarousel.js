@@ -2,7 +2,13 @@ import { useCallback } from 'react';
 import { Image, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
-import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import {
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../constants/theme';
 
 const CARD_ASPECT_RATIO = 0.7;
 const SIDE_SCALE = 0.8;
@@ -14,6 +20,8 @@ const MAX_Z_INDEX = 100;
 /** Portrait cards in a fan. Decorative: the text below says the same. */
 export function WelcomeCarousel({ ref, slides, width, height, onChange }) {
   const styles = useStyles();
+  // The carousel reports logical progress, and transforms are not mirrored.
+  const direction = useTheme().isRtl ? -1 : 1;
   const cardHeight = height - 2 * spacing.md;
   const cardWidth = cardHeight * CARD_ASPECT_RATIO;
 
@@ -21,18 +29,19 @@ export function WelcomeCarousel({ ref, slides, width, height, onChange }) {
     relativeProgress => {
       'worklet';
       const distance = Math.abs(relativeProgress);
+      const position = relativeProgress * direction;
       return {
         zIndex: Math.round(MAX_Z_INDEX / (1 + distance)),
         // With three slides, a card changes side at a distance of 1.5.
         opacity: Math.max(0, Math.min(1, 3 - 2 * distance)),
         transform: [
-          { translateX: relativeProgress * cardWidth * SIDE_OFFSET_RATIO },
-          { rotate: `${relativeProgress * SIDE_TILT_DEGREES}deg` },
+          { translateX: position * cardWidth * SIDE_OFFSET_RATIO },
+          { rotate: `${position * SIDE_TILT_DEGREES}deg` },
           { scale: 1 - distance * (1 - SIDE_SCALE) },
         ],
       };
     },
-    [cardWidth],
+    [cardWidth, direction],
   );
 
   return (

@@ -41,6 +41,9 @@ export function VerificationForm({ onBack }) {
     fieldNames: ['birthDate'],
     onSaved: submitDocuments,
   });
+  const showsBirthDate =
+    Boolean(form.formState.errors.birthDate) ||
+    BIRTH_DATE_REASONS.includes(reason);
   const hasDocuments = DOCUMENT_KINDS.every(kind => documents[kind]);
 
   return (
@@ -77,10 +80,7 @@ export function VerificationForm({ onBack }) {
         </>
       }
     >
-      {(BIRTH_DATE_REASONS.includes(reason) ||
-        form.formState.errors.birthDate) && (
-        <BirthDateField control={form.control} />
-      )}
+      {showsBirthDate && <BirthDateField control={form.control} />}
       {showsPhotos && (
         <Section title={t('profile.photos.title')}>
           <PhotoEditor />

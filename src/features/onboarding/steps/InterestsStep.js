@@ -12,6 +12,7 @@ export function InterestsStep({ header, onDone }) {
   const { control, submit, isSaving } = useStepForm('interests', onDone);
   const { field, fieldState } = useController({ control, name: 'interests' });
   const { isSubmitted } = useFormState({ control });
+  const error = getFieldErrorMessage(fieldState.error);
   const count = field.value.length;
 
   return (
@@ -21,9 +22,7 @@ export function InterestsStep({ header, onDone }) {
       subtitle={t('onboarding.interests.body', INTEREST_RANGE)}
       footer={
         <>
-          <ErrorText align="center">
-            {isSubmitted && getFieldErrorMessage(fieldState.error)}
-          </ErrorText>
+          <ErrorText align="center">{isSubmitted && error}</ErrorText>
           <Button
             label={
               count > 0
