@@ -12,9 +12,10 @@ from posy.accounts.models import User
 from posy.chat import services
 from posy.chat.events import CLIENT_EVENTS
 from posy.chat.presenters import Payload
+from posy.chat.selectors import USER_SUMMARY_FIELDS
 from posy.common import rate_limits
 from posy.common.errors import ApiError, convert_exception
-from posy.common.realtime import encode_frame
+from posy.common.realtime import batch_events, encode_frame
 
 logger = logging.getLogger(__name__)
 
@@ -27,6 +28,8 @@ SERVICES_BY_EVENT_TYPE: dict[str, Callable[..., Payload | None]] = {
     "read": services.mark_read,
     "typing": services.publish_typing,
 }
+
+SENDERS = User.objects.only("state", "suspended_until", *USER_SUMMARY_FIELDS)
 
 # Shared instances, because building a serializer's fields costs more than validating a frame.
 SERIALIZERS_BY_EVENT_TYPE = {name: serializer() for name, serializer in CLIENT_EVENTS.items()}
@@ -49,9 +52,7 @@ def apply_event(user_id: UUID, event: dict[str, Any]) -> Payload | None:
     event_type = fields.pop("type")
 
     # The account's state can change while its socket is open.
-    user = User.objects.only("state", "suspended_until", "first_name", "public_photo_ids").get(
-        id=user_id
-    )
+    user = SENDERS.get(id=user_id)
     if not user.is_verified:
         raise ApiError("not_verified", "The account must be verified.", status=403)
     if event_type == "message":
@@ -65,7 +66,8 @@ def handle_event(user_id: UUID, event: dict[str, Any]) -> str | None:
     """Apply `event` and return the frame that answers it, if any. Never raises."""
     client_id = event.get("client_id") if isinstance(event.get("client_id"), str) else None
     try:
-        message = apply_event(user_id, event)
+        with batch_events():
+            message = apply_event(user_id, event)
     except Exception as error:
         api_error = convert_exception(error)
         if api_error is None:

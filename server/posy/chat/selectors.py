@@ -1,4 +1,3 @@
-from collections import defaultdict
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
@@ -13,7 +12,7 @@ from django.db.models import (
     prefetch_related_objects,
 )
 
-from posy.accounts.models import Block, User
+from posy.accounts.models import User
 from posy.accounts.selectors import filter_visible_users
 from posy.chat.models import (
     ChannelKind,
@@ -75,16 +74,6 @@ def get_channel_users(*, channel_id: UUID, viewer: User) -> QuerySet[User]:
         channel_memberships__channel_id=channel_id, channel_memberships__left_at_sequence=None
     )
     return filter_visible_users(users, viewer).order_by("channel_memberships__created_at")
-
-
-def get_hidden_ids_by_viewer(user_ids: Collection[UUID]) -> dict[UUID, frozenset[UUID]]:
-    """Map each member who shares a block with any of `user_ids` to those of them."""
-    blocks = Block.objects.filter(Q(blocker_id__in=user_ids) | Q(blocked_id__in=user_ids))
-    hidden_ids: defaultdict[UUID, set[UUID]] = defaultdict(set)
-    for blocker_id, blocked_id in blocks.values_list("blocker_id", "blocked_id"):
-        hidden_ids[blocker_id].add(blocked_id)
-        hidden_ids[blocked_id].add(blocker_id)
-    return {viewer_id: frozenset(ids & set(user_ids)) for viewer_id, ids in hidden_ids.items()}
 
 
 def get_visible_messages(*, hidden_user_ids: Collection[UUID]) -> QuerySet[Message]:

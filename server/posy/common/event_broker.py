@@ -6,7 +6,7 @@ messages. Here an event is one PUBLISH, and a broken subscription raises.
 
 import asyncio
 import json
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from functools import cache
 from typing import NamedTuple, Protocol
@@ -28,7 +28,7 @@ class Envelope(NamedTuple):
 
 
 class EventBroker(Protocol):
-    def publish(self, envelope: Envelope) -> None: ...
+    def publish(self, envelopes: Sequence[Envelope]) -> None: ...
 
     def subscribe(self) -> AbstractAsyncContextManager[AsyncIterator[Envelope]]:
         """Yield every envelope published after entry, and raise if one may have been missed."""
@@ -43,8 +43,8 @@ class RedisEventBroker:
         # Redis shares topics between its databases, so the name includes the database number.
         self.topic = f"posy.events.{self.client.get_connection_kwargs().get('db', 0)}"
 
-    def publish(self, envelope: Envelope) -> None:
-        self.client.publish(self.topic, json.dumps(envelope))
+    def publish(self, envelopes: Sequence[Envelope]) -> None:
+        self.client.publish(self.topic, json.dumps(envelopes))
 
     @asynccontextmanager
     async def subscribe(self) -> AsyncIterator[AsyncIterator[Envelope]]:
@@ -69,7 +69,8 @@ class RedisEventBroker:
             if message is None:
                 raise redis.TimeoutError(f"PING on topic={self.topic} was not answered")
             if message["type"] == "message":
-                yield Envelope(*json.loads(message["data"]))
+                for fields in json.loads(message["data"]):
+                    yield Envelope(*fields)
 
 
 class InMemoryEventBroker:
@@ -78,9 +79,10 @@ class InMemoryEventBroker:
     def __init__(self) -> None:
         self.loops_by_queue: dict[asyncio.Queue[Envelope], asyncio.AbstractEventLoop] = {}
 
-    def publish(self, envelope: Envelope) -> None:
+    def publish(self, envelopes: Sequence[Envelope]) -> None:
         for queue, loop in self.loops_by_queue.copy().items():
-            loop.call_soon_threadsafe(queue.put_nowait, envelope)
+            for envelope in envelopes:
+                loop.call_soon_threadsafe(queue.put_nowait, envelope)
 
     @asynccontextmanager
     async def subscribe(self) -> AsyncIterator[AsyncIterator[Envelope]]:

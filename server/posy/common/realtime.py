@@ -2,33 +2,58 @@
 
 import json
 import logging
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
+from contextlib import contextmanager
+from contextvars import ContextVar
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from djangorestframework_camel_case.util import camelize
 from redis import RedisError
 from rest_framework.utils.encoders import JSONEncoder
 
+from posy.common.camel_case import camelize_keys
 from posy.common.event_broker import Envelope, get_event_broker
 
 logger = logging.getLogger(__name__)
 
+current_batch: ContextVar[list[Envelope] | None] = ContextVar("current_batch", default=None)
+
 
 def encode_frame(event_type: str, payload: Mapping[str, Any]) -> str:
     return json.dumps(
-        camelize({"type": event_type, **payload}), cls=JSONEncoder, separators=(",", ":")
+        camelize_keys({"type": event_type, **payload}), cls=JSONEncoder, separators=(",", ":")
     )
 
 
-def publish_envelope(envelope: Envelope) -> None:
+def send_to_broker(envelopes: list[Envelope]) -> None:
     try:
-        get_event_broker().publish(envelope)
+        get_event_broker().publish(envelopes)
     except RedisError:
         # The write is committed and must not be reported as failed. A Redis outage also closes
         # every socket, and clients fetch what they missed when they reconnect.
-        logger.exception("Publishing an event to user_count=%d failed", len(envelope.user_ids))
+        logger.exception("Publishing event_count=%d events failed", len(envelopes))
+
+
+def publish_envelope(envelope: Envelope) -> None:
+    batch = current_batch.get()
+    if batch is None:
+        send_to_broker([envelope])
+    else:
+        batch.append(envelope)
+
+
+@contextmanager
+def batch_events() -> Iterator[None]:
+    """Send the block's events together, so that each socket gets its frames in one write."""
+    batch: list[Envelope] = []
+    token = current_batch.set(batch)
+    try:
+        yield
+    finally:
+        current_batch.reset(token)
+        if batch:
+            send_to_broker(batch)
 
 
 def publish_event(

@@ -16,7 +16,14 @@ def send_notification(
     candidate_ids = list(user_ids)
     opted_out_ids = get_opted_out_user_ids(user_ids=candidate_ids, category=category)
     recipient_ids = [user_id for user_id in candidate_ids if user_id not in opted_out_ids]
-    if recipient_ids:
+    push_notification(user_ids=recipient_ids, category=category, kind=kind, payload=payload)
+
+
+def push_notification(
+    *, user_ids: Iterable[UUID], category: str, kind: str, payload: Mapping[str, str]
+) -> None:
+    """Notify all of `user_ids` after commit. The caller has applied their preferences."""
+    if recipient_ids := list(user_ids):
         notification = Notification(category, kind, payload)
         # robust: a failing backend is logged and does not fail the committed request.
         transaction.on_commit(

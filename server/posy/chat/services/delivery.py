@@ -7,10 +7,10 @@ from uuid import UUID
 from posy.chat.audience import Audience
 from posy.chat.models import Channel, ChannelKind, Message, MessageKind
 from posy.chat.presenters import Payload, get_excerpt, get_mentioned_user_ids, present_message
-from posy.chat.selectors import get_hidden_ids_by_viewer, prefetch_message_details
+from posy.chat.selectors import prefetch_message_details
 from posy.common.realtime import publish_event
 from posy.notifications.models import Category
-from posy.notifications.services import send_notification
+from posy.notifications.services import push_notification
 
 PayloadsByRecipient = Mapping[UUID, Payload]
 
@@ -29,12 +29,11 @@ def append_message(channel: Channel, message: Message) -> None:
 def publish_message(audience: Audience, event_type: str, message: Message) -> PayloadsByRecipient:
     """Send `message` to the members who may see it, serialized once per distinct view."""
     prefetch_message_details([message])
-    hidden_ids_by_viewer = get_hidden_ids_by_viewer(get_mentioned_user_ids(message))
+    mentioned_ids = get_mentioned_user_ids(message)
     recipient_ids_by_hidden_ids = defaultdict(list)
-    for member_id in audience.member_ids:
-        hidden_ids = hidden_ids_by_viewer.get(member_id, frozenset())
+    for member_id, hidden_ids in audience.hidden_ids_by_member.items():
         if message.sender_id not in hidden_ids:
-            recipient_ids_by_hidden_ids[hidden_ids].append(member_id)
+            recipient_ids_by_hidden_ids[hidden_ids & mentioned_ids].append(member_id)
 
     payloads: dict[UUID, Payload] = {}
     for hidden_ids, recipient_ids in recipient_ids_by_hidden_ids.items():
@@ -53,8 +52,8 @@ def publish_new_message(audience: Audience, message: Message) -> PayloadsByRecip
             notification["title"] = channel.title
         if message.kind == MessageKind.TEXT:
             notification["text"] = get_excerpt(message.text)
-        send_notification(
-            user_ids=payloads.keys() - audience.muted_ids - {message.sender.id},
+        push_notification(
+            user_ids=(payloads.keys() & audience.notifiable_ids) - {message.sender.id},
             category=Category.MESSAGES,
             kind=channel.kind + message.kind.title().replace("_", ""),
             payload=notification,

@@ -6,11 +6,9 @@ from django.db import transaction
 from django.utils import timezone
 
 from posy.accounts.models import User
-from posy.accounts.selectors import get_blocked_user_ids
 from posy.chat.audience import Audience, check_writable, get_audience
 from posy.chat.models import Message, MessageKind, Poll, Reaction
 from posy.chat.presenters import Payload
-from posy.chat.selectors import get_visible_messages
 from posy.chat.services.delivery import PayloadsByRecipient, save_message_change
 from posy.common.errors import NotFoundError
 from posy.media.services import delete_media_files
@@ -18,12 +16,12 @@ from posy.media.services import delete_media_files
 
 def lock_message_for_user(user: User, **lookup: UUID) -> tuple[Audience, Message]:
     """Lock the channel of the member's message that matches `lookup`, if `user` may see it."""
-    messages = get_visible_messages(hidden_user_ids=get_blocked_user_ids(user.id))
-    messages = messages.filter(**lookup).exclude(kind=MessageKind.SYSTEM)
+    messages = Message.objects.filter(**lookup).exclude(kind=MessageKind.SYSTEM)
     if channel_id := messages.values_list("channel_id", flat=True).first():
         audience = get_audience(channel_id, lock=True)
         # Read again: the message may have changed while this transaction waited for the lock.
-        if user.id in audience.member_ids and (message := messages.first()):
+        message = messages.first()
+        if message and user.id in audience.get_viewer_ids(message.sender_id):
             return audience, message
     raise NotFoundError("The message does not exist.")
 

@@ -3,7 +3,6 @@ from uuid import UUID
 from django.db import transaction
 
 from posy.accounts.models import User
-from posy.accounts.selectors import get_blocked_user_ids
 from posy.chat.audience import Audience, check_writable, get_audience_for_user
 from posy.chat.models import ChannelKind, PlaylistItem
 from posy.chat.selectors import get_playlist_items
@@ -26,7 +25,7 @@ def add_playlist_item(
     """Return the item for `url` and whether it is new, so that a retry adds nothing."""
     audience = lock_group_for_user(channel_id, user)
     check_writable(audience.channel)
-    hidden_user_ids = get_blocked_user_ids(user.id)
+    hidden_user_ids = audience.hidden_ids_by_member[user.id]
     items = get_playlist_items(channel_id=channel_id, hidden_user_ids=hidden_user_ids)
     if listed_item := items.filter(url=url).first():
         return listed_item, False
@@ -34,8 +33,7 @@ def add_playlist_item(
         detail = f"channel_id={channel_id} holds the maximum of {limits.MAX_SONG_COUNT} songs."
         raise ApiError("playlist_full", detail, status=409)
     item = PlaylistItem.objects.create(channel_id=channel_id, user=user, title=title, url=url)
-    recipient_ids = set(audience.member_ids) - hidden_user_ids
-    publish_event(recipient_ids, "playlist_update", {"channel_id": channel_id})
+    publish_event(audience.get_viewer_ids(user.id), "playlist_update", {"channel_id": channel_id})
     return item, True
 
 

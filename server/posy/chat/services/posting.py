@@ -8,8 +8,7 @@ from uuid import UUID, uuid4
 from django.db import IntegrityError, transaction
 
 from posy.accounts.models import User
-from posy.accounts.selectors import get_blocked_user_ids
-from posy.chat.audience import check_writable, get_audience, get_audience_for_user
+from posy.chat.audience import Audience, check_writable, get_audience, get_audience_for_user
 from posy.chat.models import Channel, ChannelKind, Message, MessageKind
 from posy.chat.presenters import Payload
 from posy.chat.selectors import get_message_summary, get_visible_messages
@@ -69,10 +68,11 @@ def fill_content(
             message.content = {"id": str(fields["plan_id"])}
 
 
-def find_quoted_message(channel: Channel, sender: User, message_id: UUID) -> Message | None:
+def find_quoted_message(audience: Audience, sender: User, message_id: UUID) -> Message | None:
     """Return None for a message that `sender` cannot quote, so that a queued reply still posts."""
-    messages = get_visible_messages(hidden_user_ids=get_blocked_user_ids(sender.id))
-    return messages.filter(channel=channel, id=message_id).exclude(kind=MessageKind.SYSTEM).first()
+    messages = get_visible_messages(hidden_user_ids=audience.hidden_ids_by_member[sender.id])
+    messages = messages.filter(channel=audience.channel).exclude(kind=MessageKind.SYSTEM)
+    return messages.filter(id=message_id).first()
 
 
 @transaction.atomic
@@ -88,7 +88,7 @@ def create_message(
     message = Message(sender=sender, client_id=client_id, kind=kind)
     fill_content(message, channel, sender, fields)
     if reply_to_id := fields.get("reply_to_id"):
-        message.reply_to = find_quoted_message(channel, sender, reply_to_id)
+        message.reply_to = find_quoted_message(audience, sender, reply_to_id)
     message.needs_review = contains_blocked_term(get_message_summary(message))
     append_message(channel, message)
     if kind == MessageKind.POLL:

@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from posy.accounts.models import User
-from posy.accounts.selectors import get_blocked_user_ids
 from posy.chat.audience import check_writable, get_audience_for_user
 from posy.chat.models import ChannelKind, ChannelMember
 from posy.common.realtime import publish_event
@@ -28,7 +27,7 @@ def publish_typing(*, user: User, channel_id: UUID) -> None:
     audience = get_audience_for_user(channel_id, user, lock=False)
     check_writable(audience.channel)
     publish_event(
-        set(audience.member_ids) - get_blocked_user_ids(user.id) - {user.id},
+        audience.get_viewer_ids(user.id) - {user.id},
         "typing",
         {"channel_id": channel_id, "user_id": user.id, "first_name": user.first_name},
     )

@@ -234,5 +234,5 @@ def test_query_count_is_independent_of_group_size(
     channel = create_group(ana, *UserFactory.create_batch(member_count))
 
     # Includes the test transaction's SAVEPOINT and RELEASE.
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(8):
         send_text(ana, channel)
