@@ -4,6 +4,7 @@ import { subscribe } from '../../services/realtime';
 import { onForeground } from '../../utils/appState';
 import { logError } from '../../utils/logger';
 import { useOpenChatStore } from '../chat/store/useOpenChatStore';
+import { answerReminder } from '../plans/store/reminderActions';
 import { buildNotification, getChatNotificationId } from './buildNotification';
 import { openNotificationTarget } from './openNotificationTarget';
 import { useNotificationsStore } from './store/useNotificationsStore';
@@ -42,8 +43,11 @@ function clearChatNotification(channelId, notifications) {
   }
 }
 
-function handlePress({ data }) {
+function handlePress({ data, actionId }) {
   openNotificationTarget(data);
+  if (actionId) {
+    answerReminder({ planId: data.planId, actionId });
+  }
 }
 
 function refreshPermission() {

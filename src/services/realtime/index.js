@@ -7,3 +7,4 @@ export {
   verifyConnection,
 } from './client';
 export { dispatchEvent, subscribe } from './events';
+export { RealtimeError } from './RealtimeError';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFuture } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,13 +18,13 @@ import { ChannelAvatar } from './ChannelAvatar';
 
 const MAX_FONT_SCALE = 1.4;
 
-function describeGroup({ plan, memberCount: count }, t) {
-  return plan.startsAt
-    ? joinDetails([
-        formatDateTime(plan.startsAt),
-        t('chat.header.goingCount', { count }),
-      ])
-    : t('chat.header.memberCount', { count });
+function describeGroup({ plan: { startsAt }, memberCount: count }, t) {
+  return joinDetails([
+    startsAt && formatDateTime(startsAt),
+    startsAt && isFuture(startsAt)
+      ? t('chat.header.goingCount', { count })
+      : t('chat.header.memberCount', { count }),
+  ]);
 }
 
 export function ChatHeader({ channel, onOpenMenu }) {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, ScreenState } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useLoader } from '../../../hooks/useLoader';
+import { useConnectivityStore } from '../../../store/connectivityStore';
 import { useMessageRows } from '../hooks/useMessageRows';
 import { useOpenChat } from '../hooks/useOpenChat';
 import { syncHistory } from '../store/historyActions';
@@ -21,11 +22,18 @@ export function Conversation({ channel, isReadOnly }) {
     useCallback(() => syncHistory(channelId), [channelId]),
   );
   const rows = useMessageRows(channel);
+  const isOnline = useConnectivityStore(state => state.isOnline);
+  const hasBanner = !isOnline || request.error !== null;
   useOpenChat(channelId);
 
   return (
     <>
-      <View style={[styles.history, channel.peer && styles.belowDivider]}>
+      <View
+        style={[
+          styles.history,
+          channel.peer && hasBanner && styles.belowDivider,
+        ]}
+      >
         <ScreenState
           request={request}
           hasContent={rows.length > 0 || channel.lastMessage === null}
@@ -58,6 +66,6 @@ export function Conversation({ channel, isReadOnly }) {
 
 const styles = StyleSheet.create({
   history: { flex: 1 },
-  belowDivider: { paddingTop: spacing.xs },
+  belowDivider: { paddingTop: spacing.sm },
   notice: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });

@@ -9,7 +9,8 @@ import { useOutboxStore } from '../store/useOutboxStore';
 /** The chat's history and outbox as rows. The unread separator stays where it was on opening. */
 export function useMessageRows(channel) {
   const { id: userId } = useCurrentUser();
-  const { messages } = useHistory(channel.id);
+  const { messages, olderCursor } = useHistory(channel.id);
+  const hasOlder = olderCursor !== null;
   const outboxEntries = useOutboxStore(
     useShallow(({ entries }) =>
       entries.filter(entry => entry.channelId === channel.id),
@@ -28,7 +29,15 @@ export function useMessageRows(channel) {
         userId,
         peerReadSequence,
         unreadAfterSequence,
+        hasOlder,
       }),
-    [messages, outboxEntries, userId, peerReadSequence, unreadAfterSequence],
+    [
+      messages,
+      outboxEntries,
+      userId,
+      peerReadSequence,
+      unreadAfterSequence,
+      hasOlder,
+    ],
   );
 }

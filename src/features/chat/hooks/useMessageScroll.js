@@ -44,7 +44,7 @@ export function useMessageScroll(channelId, rows) {
   const scrollToQuote = useCallback(
     async quote => {
       try {
-        while (getHistory(channelId).olderCursor > quote.sequence) {
+        while (getHistory(channelId).olderCursor >= quote.sequence) {
           await loadOlderMessages(channelId);
         }
         setHighlightedId(quote.id);

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -11,7 +12,7 @@ const MAX_DURATION_MS = rules.limits.voiceSeconds * 1000;
 const EMPTY_RECORDING = { durationMs: 0, amplitudes: [], isStopped: false };
 
 /**
- * Records one voice note. At the time limit, or in the background, the
+ * Records one voice note. At the time limit, or once the chat is out of sight, the
  * microphone stops and the note waits for `finishRecording` or `discardRecording`.
  */
 export function useVoiceRecorder() {
@@ -23,7 +24,7 @@ export function useVoiceRecorder() {
 
   const stopMicrophone = useCallback(() => {
     const session = sessionRef.current;
-    if (session && !session.filePromise) {
+    if (session?.isStarted && !session.filePromise) {
       session.filePromise = audio.stopRecording();
       session.filePromise.catch(logError);
       setRecording(current => current && { ...current, isStopped: true });
@@ -34,7 +35,7 @@ export function useVoiceRecorder() {
     const session = sessionRef.current;
     sessionRef.current = null;
     setRecording(null);
-    if (session) {
+    if (session?.isStarted) {
       const deletion = session.filePromise
         ? session.filePromise.then(file => files.remove(file))
         : audio.cancelRecording();
@@ -59,18 +60,28 @@ export function useVoiceRecorder() {
   }
 
   async function startRecording() {
-    const isGranted = (await audio.requestPermission()) === 'granted';
-    setIsDenied(!isGranted);
-    if (!isGranted || sessionRef.current) {
+    if (sessionRef.current) {
       return;
     }
-    sessionRef.current = { filePromise: null };
+    const session = { isStarted: false, filePromise: null };
+    sessionRef.current = session;
     try {
-      await audio.startRecording({ onProgress: handleProgress });
-      setRecording(EMPTY_RECORDING);
+      const isGranted = (await audio.requestPermission()) === 'granted';
+      setIsDenied(!isGranted);
+      if (isGranted) {
+        await audio.startRecording({ onProgress: handleProgress });
+        session.isStarted = true;
+      }
     } catch (error) {
-      sessionRef.current = null;
       showError(error);
+    }
+    if (!session.isStarted) {
+      sessionRef.current = null;
+    } else if (sessionRef.current === session) {
+      setRecording(EMPTY_RECORDING);
+    } else {
+      // She left the chat while the microphone was starting.
+      audio.cancelRecording().catch(logError);
     }
   }
 
@@ -100,6 +111,8 @@ export function useVoiceRecorder() {
       discardRecording();
     };
   }, [discardRecording, stopMicrophone]);
+
+  useFocusEffect(useCallback(() => stopMicrophone, [stopMicrophone]));
 
   return {
     recording,

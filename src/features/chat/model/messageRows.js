@@ -81,6 +81,7 @@ export function buildMessageRows({
   userId,
   peerReadSequence = null,
   unreadAfterSequence = null,
+  hasOlder = false,
 }) {
   const ownMessages = messages.filter(item => item.sender?.id === userId);
   const confirmedClientIds = new Set(ownMessages.map(item => item.clientId));
@@ -97,7 +98,7 @@ export function buildMessageRows({
         item.sender?.id !== userId,
     );
 
-  return [...messages, ...pendingMessages].map((message, index, all) => {
+  const rows = [...messages, ...pendingMessages].map((message, index, all) => {
     const [previous, next] = [all[index - 1], all[index + 1]];
     const isOwn = message.sender?.id === userId;
     return {
@@ -115,4 +116,7 @@ export function buildMessageRows({
           : null,
     };
   });
+  // A row's height depends on the message before it. The oldest one waits for
+  // that message, or its row would resize and shift the list when a page arrives.
+  return hasOlder && messages.length > 1 ? rows.slice(1) : rows;
 }

@@ -69,7 +69,17 @@ export function syncHistory(channelId) {
 }
 
 function syncHistoryInBackground(channelId) {
-  runWithRetry(`history:${channelId}`, () => syncHistory(channelId));
+  runWithRetry(`history:${channelId}`, async () => {
+    try {
+      await syncHistory(channelId);
+    } catch (error) {
+      if (error.status !== 404) {
+        throw error;
+      }
+      // A message can arrive just after its chat has ended.
+      useHistoryStore.getState().removeHistory(channelId);
+    }
+  });
 }
 
 /** Syncs a cached chat that lags behind `channel`. Other chats load when opened. */

@@ -1,6 +1,7 @@
 import { uploadMedia } from '../../../services/api/media';
 import {
   isRealtimeConnected,
+  RealtimeError,
   sendRequest,
   verifyConnection,
 } from '../../../services/realtime';
@@ -37,12 +38,14 @@ function changeStatus(channelId, oldStatus, newStatus) {
 
 /** Stores the `mediaId` in the entry, so that a retry does not upload again. */
 async function uploadFile({ clientId, kind, file, content }) {
+  const setProgress = progress =>
+    useUploadProgressStore.setState({ [clientId]: progress });
+  setProgress(0);
   try {
     const media = await uploadMedia({
       file,
       kind,
-      onProgress: progress =>
-        useUploadProgressStore.setState({ [clientId]: progress }),
+      onProgress: setProgress,
     });
     updateEntry(clientId, { content: { ...content, mediaId: media.id } });
   } finally {
@@ -69,6 +72,10 @@ async function processEntry(entry) {
     const needsUpload = entry.file && !entry.content.mediaId;
     await (needsUpload ? uploadFile(entry) : sendEntry(entry));
   } catch (error) {
+    if (error instanceof RealtimeError && error.code === 'network') {
+      // The caller's loop goes on if a new socket is already up, and ends otherwise.
+      return;
+    }
     if (error.isRetryable) {
       throw error;
     }

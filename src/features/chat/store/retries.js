@@ -16,8 +16,9 @@ export async function runWithRetry(key, task, attemptIndex = 0) {
   try {
     await task();
   } catch (error) {
-    logError(error);
-    if (error.isRetryable && isRealtimeConnected() && !timersByKey.has(key)) {
+    if (!error.isRetryable) {
+      logError(error);
+    } else if (isRealtimeConnected() && !timersByKey.has(key)) {
       const retryTask = () => runWithRetry(key, task, attemptIndex + 1);
       timersByKey.set(
         key,

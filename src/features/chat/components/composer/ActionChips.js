@@ -66,6 +66,11 @@ export function ActionChips({ channelId, isGroup }) {
 }
 
 const useStyles = createStyles(() => ({
-  scroll: { flexGrow: 0, marginHorizontal: -spacing.md },
+  scroll: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.xxs,
+  },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
 }));

@@ -74,7 +74,6 @@ export const Composer = memo(function Composer({ channelId, isGroup }) {
     <View style={styles.composer}>
       {recorder.isDenied && (
         <Banner
-          tone="neutral"
           icon="microphone-off"
           message={t('chat.voice.microphoneDenied')}
           action={{
@@ -136,9 +135,9 @@ export const Composer = memo(function Composer({ channelId, isGroup }) {
 
 const useStyles = createStyles(() => ({
   composer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

@@ -9,13 +9,14 @@ import {
   Touchable,
 } from '../../../../components/common';
 import { createStyles, sizes, spacing } from '../../../../constants/theme';
-import { formatElapsed, joinDetails } from '../../../../i18n/format';
+import { joinDetails } from '../../../../i18n/format';
 import { useCurrentUser } from '../../../../store/sessionStore';
+import { useElapsedText } from '../../hooks/useElapsedText';
+import { useTypingLabel } from '../../hooks/useTypingLabel';
 import { getActivityTime, getChannelTitle } from '../../model/channel';
 import { getChannelPreview } from '../../model/messageText';
 import { selectDraft, useDraftsStore } from '../../store/useDraftsStore';
 import { useOutboxStore } from '../../store/useOutboxStore';
-import { useTypingLabel } from '../../hooks/useTypingLabel';
 import { ChannelAvatar } from '../ChannelAvatar';
 
 /** The most urgent of: typing, a failed message, unread messages, a draft, the last message. */
@@ -62,7 +63,7 @@ export const ChannelRow = memo(function ChannelRow({
   const preview = usePreview(channel);
   const { unreadCount, isMuted } = channel;
   const title = getChannelTitle(channel);
-  const time = formatElapsed(getActivityTime(channel));
+  const time = useElapsedText(getActivityTime(channel));
 
   return (
     <Touchable

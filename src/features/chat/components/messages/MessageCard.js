@@ -32,7 +32,9 @@ export function MessageCard({
             {heading}
           </Text>
         </View>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
       </MessagePressable>
       {children}
     </MessagePressable>
@@ -56,5 +58,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.xxs,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { writingDirection: 'auto' },
   headingText: { flexShrink: 1 },
 }));

@@ -84,7 +84,7 @@ const useStyles = createStyles(() => ({
   otherInset: { paddingEnd: spacing.xl },
   avatarInset: { paddingStart: AVATAR_INSET },
   clusterStart: { paddingTop: spacing.ms },
-  clusterRest: { paddingTop: spacing.xxs },
+  clusterRest: { paddingTop: spacing.xs },
   name: { marginBottom: spacing.xxs, marginHorizontal: spacing.ms },
   content: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   stretched: { alignSelf: 'stretch' },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { createStyles } from '../../../../constants/theme';
+import { isUnsent, retryMessage } from './DeliveryStatus';
 import { useMessageActions } from './MessageActionsContext';
 
 const PRESSED_OPACITY = 0.8;
@@ -19,18 +20,21 @@ export function useMenuAccessibilityProps(message) {
 }
 
 /**
- * Opens the message's menu on a long press, and on a tap unless `onPress` is given.
+ * Opens the message's menu on a long press. A tap runs `onPress`, or else
+ * retries an unsent message or opens the menu too.
  * Without `label` it only groups other controls, which stay reachable one by one.
  */
 export function MessagePressable({ message, label, onPress, style, children }) {
   const styles = useStyles();
   const { openMenu } = useMessageActions();
   const menuProps = useMenuAccessibilityProps(message);
+  const handlePress = () =>
+    isUnsent(message) ? retryMessage(message) : openMenu(message);
   const roleProps = label
     ? {
         role: 'button',
         'aria-label': label,
-        onPress: onPress ?? (() => openMenu(message)),
+        onPress: onPress ?? handlePress,
         ...menuProps,
       }
     : { accessible: false, tabIndex: -1 };

@@ -34,7 +34,7 @@ export function TextBubble({ message, label, isOwn, bubbleStyle }) {
       label={hasLink ? null : label}
       style={[bubbleStyle, styles.bubble]}
     >
-      <Text color={color} {...(hasLink && menuProps)}>
+      <Text color={color} style={styles.text} {...(hasLink && menuProps)}>
         {runs.map(({ text, url }, index) =>
           url ? (
             <Text
@@ -70,5 +70,7 @@ const useStyles = createStyles(({ fonts }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // A message can be in any language, whatever the app's is.
+  text: { writingDirection: 'auto' },
   link: { ...fonts.semiBold, textDecorationLine: 'underline' },
 }));

@@ -1,13 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ART } from '../../../../assets/art';
-import { ActionSheet, ConfirmSheet } from '../../../../components/common';
+import { ActionSheet, ConfirmSheet, Text } from '../../../../components/common';
+import { sizes, spacing } from '../../../../constants/theme';
 import { useAction } from '../../../../hooks/useAction';
 import { SafetySheet } from '../../../safety/components/SafetySheet';
 import { useSheet } from '../../hooks/useSheet';
+import { getChannelTitle } from '../../model/channel';
 import { setChannelMuted, unmatchPeer } from '../../store/channelActions';
+import { ChannelAvatar } from '../ChannelAvatar';
 import { MembersSheet } from './MembersSheet';
+
+function MenuHeader({ channel }) {
+  return (
+    <View style={styles.header}>
+      <ChannelAvatar channel={channel} size={sizes.avatar} />
+      <Text
+        role="heading"
+        variant="subheading"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {getChannelTitle(channel)}
+      </Text>
+    </View>
+  );
+}
 
 function useMuteAction({ id, isMuted }) {
   const { t } = useTranslation();
@@ -51,7 +71,9 @@ function DirectMenu({ channel, visible, onClose, onUnmatch }) {
             onPress: unmatchSheet.open,
           },
         ]}
-      />
+      >
+        <MenuHeader channel={channel} />
+      </SafetySheet>
       <ConfirmSheet
         visible={unmatchSheet.isVisible}
         onClose={unmatchSheet.close}
@@ -78,7 +100,6 @@ function GroupMenu({ channel, visible, onClose }) {
       <ActionSheet
         visible={visible}
         onClose={onClose}
-        title={plan.title}
         actions={[
           {
             label: plan.startsAt
@@ -95,7 +116,9 @@ function GroupMenu({ channel, visible, onClose }) {
           },
           muteAction,
         ]}
-      />
+      >
+        <MenuHeader channel={channel} />
+      </ActionSheet>
       <MembersSheet
         channelId={channel.id}
         visible={membersSheet.isVisible}
@@ -113,3 +136,8 @@ export function ChannelMenu(props) {
     <GroupMenu {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  title: { flex: 1 },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ART } from '../../../../assets/art';
-import { ActionSheet, ConfirmSheet } from '../../../../components/common';
+import { ConfirmSheet } from '../../../../components/common';
 import { useServices } from '../../../../services/ServicesContext';
 import { useCurrentUser } from '../../../../store/sessionStore';
 import { showError, showSnackbar } from '../../../../store/snackbarStore';
@@ -30,9 +30,10 @@ export function MessageMenu({
   const { clipboard, haptics } = useServices();
   const user = useCurrentUser();
   const deleteSheet = useSheet();
-  const safetySheet = useSheet();
   const isOwn = message.sender?.id === user.id;
   const canRespond = !isReadOnly && !message.outboxEntry;
+  // An entry with a file may be stuck in its upload, which she can give up on.
+  const canDiscard = isUnsent(message) || Boolean(message.outboxEntry?.file);
   const plainText = getPlainText(message);
 
   function changeReaction(emoji) {
@@ -63,7 +64,7 @@ export function MessageMenu({
       onPress: copyText,
     },
     isOwn &&
-      (canRespond || isUnsent(message)) && {
+      (canRespond || canDiscard) && {
         label: t('common.delete'),
         icon: 'trash-can-outline',
         destructive: true,
@@ -71,18 +72,17 @@ export function MessageMenu({
           ? () => discardEntry(message.clientId)
           : deleteSheet.open,
       },
-    !isOwn &&
-      message.sender && {
-        label: t('chat.message.reportOrBlock'),
-        icon: 'flag-outline',
-        destructive: true,
-        onPress: safetySheet.open,
-      },
   ].filter(Boolean);
 
   return (
     <>
-      <ActionSheet visible={visible} onClose={onClose} actions={actions}>
+      <SafetySheet
+        visible={visible}
+        onClose={onClose}
+        actions={actions}
+        user={isOwn ? null : message.sender}
+        messageId={message.id}
+      >
         <Quote
           heading={isOwn ? t('common.you') : getSenderName(message)}
           quote={{ text: summarizeMessage(message) }}
@@ -93,7 +93,7 @@ export function MessageMenu({
             onChange={changeReaction}
           />
         )}
-      </ActionSheet>
+      </SafetySheet>
       <ConfirmSheet
         visible={deleteSheet.isVisible}
         onClose={deleteSheet.close}
@@ -104,14 +104,6 @@ export function MessageMenu({
         destructive
         onConfirm={() => deleteMessage(message)}
       />
-      {!isOwn && message.sender && (
-        <SafetySheet
-          visible={safetySheet.isVisible}
-          onClose={safetySheet.close}
-          user={message.sender}
-          messageId={message.id}
-        />
-      )}
     </>
   );
 }

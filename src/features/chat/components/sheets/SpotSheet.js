@@ -7,7 +7,6 @@ import {
   Button,
   FormTextField,
 } from '../../../../components/common';
-import rules from '../../../../constants/rules.json';
 import { spotSchema } from '../../model/schemas';
 import { sendMessage } from '../../store/outboxActions';
 import { LinkField } from './LinkField';
@@ -38,7 +37,7 @@ export function SpotSheet({ channelId, visible, onClose }) {
         name="name"
         label={t('chat.spot.name')}
         icon="map-marker-outline"
-        maxGraphemes={rules.limits.spotNameLength}
+        placeholder={t('chat.spot.namePlaceholder')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('note')}
@@ -47,7 +46,7 @@ export function SpotSheet({ channelId, visible, onClose }) {
         control={control}
         name="note"
         label={t('chat.spot.note')}
-        maxGraphemes={rules.limits.spotNoteLength}
+        icon="text-short"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('url')}

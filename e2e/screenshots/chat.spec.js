@@ -1,0 +1,276 @@
+import { addDays, subDays } from 'date-fns';
+
+import {
+  anonymousApi,
+  captureScreen,
+  choosePhotos,
+  createMember,
+  expect,
+  failRequests,
+  getDemoMember,
+  MAIN_VARIANTS,
+  navigateTo,
+  setOffline,
+  setPermission,
+  stallRequests,
+  test,
+} from '../support';
+import {
+  createFriends,
+  createGroup,
+  getBubble,
+  getComposer,
+  postMessage,
+  postTexts,
+  sendEvents,
+  typeAndSend,
+} from '../support/chat';
+
+const LONG_TEXT =
+  'I finally tried the bakery you told me about and I have not stopped thinking about the cardamom buns since. We should go together next week, and then walk down to the river if the weather holds.';
+
+function getChatRoute(channelId, options) {
+  return { route: 'Chat', params: { channelId }, ...options };
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function openChats(openApp, member, beforeLoad) {
+  const page = await openApp(member, { beforeLoad });
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  return page;
+}
+
+// Opening a chat marks it read, so these use demo chats with nothing unread for the member.
+async function openDemoChat(openApp, firstName, title) {
+  const page = await openChats(openApp, await getDemoMember(firstName));
+  await pressButton(page, new RegExp(`^${title} ·`));
+  await expect(getComposer(page)).toBeVisible();
+  return page;
+}
+
+test('Chats', async ({ openApp }) => {
+  const page = await openChats(openApp, await getDemoMember('Amara'));
+  await expect(page.getByText('New friends')).toBeVisible();
+  await captureScreen(page, 'chat/list', { variants: MAIN_VARIANTS });
+  await page.getByLabel('Search').fill('sintra');
+  await captureScreen(page, 'chat/list-search', { variants: ['keyboard'] });
+  await page.getByLabel('Search').fill('zzz');
+  await captureScreen(page, 'chat/list-no-results');
+  await pressButton(page, 'Clear');
+  await setOffline(page, true);
+  await captureScreen(page, 'chat/list-offline');
+});
+
+test('Chats without content', async ({ openApp }) => {
+  const member = await createMember();
+  await captureScreen(await openChats(openApp, member), 'chat/list-empty', {
+    variants: ['small'],
+  });
+  await captureScreen(
+    await openChats(openApp, await getDemoMember('Samira')),
+    'chat/list-unverified',
+  );
+  await captureScreen(
+    await openChats(openApp, member, page => stallRequests(page, '/channels')),
+    'chat/list-loading',
+  );
+  await captureScreen(
+    await openChats(openApp, member, page => failRequests(page, '/channels')),
+    'chat/list-error',
+  );
+});
+
+test('Chats with notifications denied', async ({ openApp }) => {
+  const { ana, bea, channelId } = await createFriends();
+  const page = await openChats(openApp, ana, phone =>
+    setPermission(phone, 'notifications', 'denied'),
+  );
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await captureScreen(page, 'chat/list-notifications-off');
+  await postTexts(bea, channelId, [LONG_TEXT]);
+  await expect(page.getByRole('button', { name: 'View' })).toBeVisible();
+  await captureScreen(page, 'chat/list-missed-notification');
+});
+
+test('Direct Chat', async ({ openApp }) => {
+  const page = await openDemoChat(openApp, 'Ines', 'Amara');
+  await captureScreen(page, 'chat/direct', {
+    variants: [...MAIN_VARIANTS, 'keyboard'],
+  });
+  await getBubble(page, 'You: Photo').click();
+  await captureScreen(page, 'chat/photo-viewer');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Chat options');
+  await captureScreen(page, 'chat/direct-menu');
+  await pressButton(page, 'Unmatch');
+  await captureScreen(page, 'chat/unmatch');
+  await captureScreen(
+    await openDemoChat(openApp, 'Amara', 'Yuki'),
+    'chat/direct-plan',
+    { variants: ['small'] },
+  );
+});
+
+test('Direct Chat from a new friendship to its end', async ({ openApp }) => {
+  const { ana, bea, channelId } = await createFriends();
+  const page = await openApp(ana, getChatRoute(channelId));
+  await captureScreen(page, 'chat/direct-empty', { variants: ['keyboard'] });
+
+  await pressButton(page, 'Send a wave');
+  const longMessage = await postTexts(bea, channelId, [LONG_TEXT]);
+  const mistake = await postTexts(bea, channelId, ['Wrong chat']);
+  await sendEvents(bea, [{ type: 'delete', messageId: mistake.id }]);
+  await postTexts(bea, channelId, [
+    'The menu is at https://padaria.example/menu/cardamom-buns-and-more',
+  ]);
+  await sendEvents(ana, [
+    { type: 'reaction', messageId: longMessage.id, emoji: '😍' },
+  ]);
+  await getBubble(page, 'Bea: I finally.*').click();
+  await captureScreen(page, 'chat/message-menu', {
+    variants: ['small', 'dark'],
+  });
+  await pressButton(page, 'Reply');
+  await getComposer(page).fill(
+    'Yes please! Thursday after work is good for me, or any time on Saturday morning',
+  );
+  await captureScreen(page, 'chat/replying', { variants: ['keyboard'] });
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendEvents(bea, [{ type: 'typing', channelId }]);
+  await captureScreen(page, 'chat/direct-long-text', {
+    variants: MAIN_VARIANTS,
+  });
+
+  await getComposer(page).fill(LONG_TEXT.repeat(11));
+  await captureScreen(page, 'chat/too-long', { variants: ['keyboard'] });
+  await getComposer(page).clear();
+  await bea.api.delete(`/matches/${ana.id}`);
+  await expect(
+    page.getByText('This chat is no longer available'),
+  ).toBeVisible();
+  await captureScreen(page, 'chat/closed');
+});
+
+test('Direct Chat with media, and offline', async ({ openApp }) => {
+  const { ana, bea, channelId } = await createFriends();
+  await postTexts(bea, channelId, [
+    'Show me the haircut!',
+    'And tell me everything',
+  ]);
+  const page = await openApp(ana, getChatRoute(channelId));
+
+  await setPermission(page, 'microphone', 'denied');
+  await pressButton(page, 'Record a voice note');
+  await captureScreen(page, 'chat/microphone-denied');
+  await setPermission(page, 'microphone', 'granted');
+  await pressButton(page, 'Record a voice note');
+  await expect(page.getByRole('timer')).toHaveText('0:03');
+  await captureScreen(page, 'chat/recording');
+  await pressButton(page, 'Send voice note');
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+
+  await stallRequests(page, '/media');
+  await pressButton(page, 'Send a photo');
+  await captureScreen(page, 'chat/photo-source');
+  await choosePhotos(page, () => pressButton(page, 'Choose from library'));
+  await captureScreen(page, 'chat/uploading');
+
+  const offlinePage = await openApp(bea, getChatRoute(channelId));
+  await pressButton(offlinePage, 'Play voice note');
+  await captureScreen(offlinePage, 'chat/playing');
+  await setOffline(offlinePage, true);
+  await typeAndSend(offlinePage, 'I’ll bring snacks');
+  await expect(
+    offlinePage.getByText('Not sent. Tap to try again.'),
+  ).toBeVisible();
+  await captureScreen(offlinePage, 'chat/unsent', { variants: ['dark'] });
+});
+
+test('a chat whose history has not loaded', async ({ openApp }) => {
+  const { ana, bea, channelId } = await createFriends();
+  await postTexts(bea, channelId, ['Hello']);
+  const path = `/channels/${channelId}/messages`;
+  const openWith = intercept =>
+    openApp(
+      ana,
+      getChatRoute(channelId, { beforeLoad: page => intercept(page, path) }),
+    );
+  await captureScreen(await openWith(stallRequests), 'chat/history-loading');
+  await captureScreen(await openWith(failRequests), 'chat/history-error');
+});
+
+test('Group Chat', async ({ openApp }) => {
+  const page = await openDemoChat(openApp, 'Zoe', 'Pancakes and new faces');
+  await captureScreen(page, 'chat/group', {
+    variants: [...MAIN_VARIANTS, 'keyboard'],
+  });
+  await page.getByRole('radio').first().hover();
+  await page.mouse.wheel(0, -2000);
+  await captureScreen(page, 'chat/group-start');
+  await pressButton(page, 'Chat options');
+  await captureScreen(page, 'chat/group-menu');
+  await pressButton(page, 'Members');
+  await captureScreen(page, 'chat/members');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Spot', exact: true }).click();
+  await captureScreen(page, 'chat/spot-form', { variants: ['keyboard'] });
+  await page.keyboard.press('Escape');
+  await page.getByRole('tab', { name: 'Playlist' }).click();
+  await captureScreen(page, 'chat/playlist', {
+    variants: ['dark', 'largeText'],
+  });
+  await pressButton(page, 'Add a song');
+  await page.getByRole('textbox', { name: 'Link' }).fill('my favourite');
+  await pressButton(page, 'Add to playlist');
+  await captureScreen(page, 'chat/song-form', { variants: ['keyboard'] });
+});
+
+test('plan polls, and a read-only group', async ({ openApp }) => {
+  const { host, guest, plan, channelId } = await createGroup({
+    title: 'Sketching the rooftops, then a very long lunch by the river',
+  });
+  const page = await openApp(host, getChatRoute(channelId));
+  await page.getByRole('tab', { name: 'Playlist' }).click();
+  await captureScreen(page, 'chat/playlist-empty');
+  await page.getByRole('tab', { name: 'Chat' }).click();
+
+  const options = [4, 5].map(dayCount => ({
+    startsAt: addDays(new Date(), dayCount),
+  }));
+  const { poll } = await postMessage(guest, channelId, {
+    kind: 'poll',
+    poll: { topic: 'time', question: 'When shall we meet?', options },
+  });
+  await sendEvents(guest, [{ type: 'vote', pollId: poll.id, optionIndex: 1 }]);
+  await captureScreen(page, 'chat/plan-poll', { variants: ['small'] });
+  await pressButton(page, 'Set as the Plan’s time');
+  await expect(page.getByText('The Plan now uses this time')).toBeVisible();
+  await captureScreen(page, 'chat/plan-poll-applied');
+
+  await anonymousApi.put(`/dev/plans/${plan.id}/schedule`, {
+    startsAt: subDays(new Date(), 9),
+  });
+  await captureScreen(
+    await openApp(guest, getChatRoute(channelId)),
+    'chat/read-only',
+  );
+});
+
+test('the poll form', async ({ openApp }) => {
+  const { host, channelId } = await createGroup();
+  const page = await openApp(host, getChatRoute(channelId));
+  await navigateTo(page, 'PollForm', { channelId });
+  await captureScreen(page, 'chat/poll-form', {
+    variants: ['keyboard', 'largeText'],
+  });
+  await pressButton(page, 'Add an option');
+  await page.getByRole('textbox', { name: 'Option 1' }).fill('Picnic');
+  await page.getByRole('textbox', { name: 'Option 2' }).fill('picnic');
+  await pressButton(page, 'Send poll');
+  await captureScreen(page, 'chat/poll-form-errors');
+  await page.getByRole('tab', { name: 'Time' }).click();
+  await captureScreen(page, 'chat/poll-form-time');
+});
