@@ -1,9 +1,9 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
-from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery, Value
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
@@ -21,8 +21,8 @@ from posy.plans.models import (
     PlanMember,
     PlanState,
 )
+from posy.plans.rosters import Roster, load_rosters
 
-CARD_AVATAR_COUNT = 3
 # Vibe groups have no start, and sort after every meetup.
 VIBE_GROUP_SORT_TIME = datetime(9000, 1, 1, tzinfo=UTC)
 
@@ -34,9 +34,17 @@ class MyPlansTab(models.TextChoices):
     UPCOMING = "upcoming"
 
 
+@dataclass(frozen=True)
+class PlanDetail:
+    roster: Roster
+    hosted_count: int
+    has_blocked_member: bool
+
+
 def get_plan_for_user(*, plan_id: UUID, user: User, lock: bool = False) -> Plan:
-    plans = _get_readable_plans(user)
-    return _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
+    plans = Plan.objects.all()
+    plan = _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
+    return _load_readable_roster(plan, user).plan
 
 
 def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> Plan:
@@ -44,21 +52,16 @@ def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> Plan:
     return _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
 
 
-def get_plan_detail(*, plan_id: UUID, user: User) -> Plan:
-    """Return the Plan with the annotations that `PlanDetailSerializer` reads."""
-    hosted_plans = Plan.objects.filter(host=OuterRef("host"), starts_at__lte=timezone.now(), cancelled_at=None)
-    blocked_attendees = PlanMember.objects.filter(
-        plan=OuterRef("id"),
-        status=MemberStatus.APPROVED,
-        user__in=Block.objects.filter(blocker=user).values("blocked_id"),
+def get_plan_detail(*, plan_id: UUID, user: User) -> PlanDetail:
+    roster = _load_readable_roster(_get_plan(Plan.objects.all(), plan_id), user)
+    hosted_plans = Plan.objects.filter(
+        host_id=roster.plan.host_id, starts_at__lte=timezone.now(), cancelled_at=None
     )
-    waitlist = PlanMember.objects.filter(plan=OuterRef("id"), status=MemberStatus.WAITLISTED)
-    plans = _add_viewer_fields(_get_readable_plans(user), user, member_limit=None).annotate(
-        hosted_count=_count_rows(hosted_plans, "host"),
-        has_blocked_member=Exists(blocked_attendees),
-        waitlist_ids=ArraySubquery(waitlist.order_by("updated_at", "id").values("user_id")),
+    hidden_ids = set(roster.member_ids) - roster.visible_users.keys()
+    has_blocked_member = (
+        bool(hidden_ids) and Block.objects.filter(blocker=user, blocked_id__in=hidden_ids).exists()
     )
-    return _get_plan(plans, plan_id)
+    return PlanDetail(roster, hosted_plans.count(), has_blocked_member)
 
 
 def get_nearby_plans(*, user: User, vibe_mode: bool, radius_km: int) -> QuerySet[Plan]:
@@ -73,7 +76,7 @@ def get_nearby_plans(*, user: User, vibe_mode: bool, radius_km: int) -> QuerySet
     )
     if not vibe_mode:
         plans = plans.filter(starts_at__gt=timezone.now())
-    return _add_viewer_fields(plans, user, member_limit=CARD_AVATAR_COUNT)
+    return plans
 
 
 def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
@@ -88,10 +91,9 @@ def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
         MyPlansTab.PAST: is_approved & is_closed,
         MyPlansTab.UPCOMING: is_approved & Q(cancelled_at=None, starts_at__gt=timezone.now()),
     }
-    plans = Plan.objects.filter(Q(memberships__user=user) & conditions[tab]).annotate(
+    return Plan.objects.filter(Q(memberships__user=user) & conditions[tab]).annotate(
         sort_time=Coalesce("starts_at", "cancelled_at", Value(VIBE_GROUP_SORT_TIME))
     )
-    return _add_viewer_fields(plans, user, member_limit=CARD_AVATAR_COUNT)
 
 
 def get_join_requests(*, plan_id: UUID, host: User) -> QuerySet[PlanMember]:
@@ -150,12 +152,12 @@ def _get_plan(plans: QuerySet[Plan], plan_id: UUID) -> Plan:
         raise NotFoundError(f"plan_id={plan_id} does not exist.") from error
 
 
-def _get_readable_plans(user: User) -> QuerySet[Plan]:
+def _load_readable_roster(plan: Plan, user: User) -> Roster:
+    [roster] = load_rosters([plan], user)
     # A block ends the membership, so a membership outlasts only a host's sanction or deletion.
-    memberships = PlanMember.objects.filter(
-        plan=OuterRef("id"), user=user, status__in=ACTIVE_STATUSES
-    )
-    return Plan.objects.filter(_is_user_visible("host", user) | Exists(memberships))
+    if roster.host is None and roster.my_status not in ACTIVE_STATUSES:
+        raise NotFoundError(f"plan_id={plan.id} does not exist.")
+    return roster
 
 
 def _is_user_visible(field_name: str, viewer: User) -> Exists:
@@ -170,31 +172,3 @@ def _is_closed() -> Q:
         | Q(ends_at__lte=cutoff)
         | Q(ends_at=None, starts_at__lte=cutoff)
     )
-
-
-def _add_viewer_fields(
-    plans: QuerySet[Plan], viewer: User, *, member_limit: int | None
-) -> QuerySet[Plan]:
-    own_membership = PlanMember.objects.filter(plan=OuterRef("id"), user=viewer)
-    requests = PlanMember.objects.filter(
-        plan=OuterRef("id"), plan__host=viewer, status=MemberStatus.REQUESTED
-    ).filter(_is_user_visible("user", viewer))
-    visible_memberships = (
-        PlanMember.objects.filter(_is_user_visible("user", viewer), status=MemberStatus.APPROVED)
-        .select_related("user")
-        .only("plan_id", "role", "is_confirmed", "user__first_name", "user__public_photo_ids")
-        # "host" sorts before "member".
-        .order_by("role", "updated_at")
-    )
-    return plans.annotate(
-        my_status=Subquery(own_membership.values("status")),
-        is_confirmed=Exists(own_membership.filter(is_confirmed=True)),
-        request_count=_count_rows(requests, "plan"),
-    ).prefetch_related(
-        Prefetch("memberships", visible_memberships[:member_limit], to_attr="visible_memberships")
-    )
-
-
-def _count_rows(queryset: QuerySet, group_field: str) -> Coalesce:
-    counts = queryset.order_by().values(group_field).annotate(row_count=Count("id"))
-    return Coalesce(Subquery(counts.values("row_count")), 0)

@@ -1,20 +1,16 @@
-"""Output serializers take the requesting member as `context["viewer"]`."""
-
-from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from posy.accounts.models import User
 from posy.accounts.serializers import ProfileSerializer, UserSummarySerializer
 from posy.common import limits
 from posy.common.fields import LatitudeField, LongitudeField, TextField
 from posy.common.geo import get_distance_km, round_distance_km
-from posy.plans.models import MemberRole, MemberStatus, Plan, PlanCategory, PlanState
+from posy.plans.models import MemberRole, MemberStatus, PlanCategory, PlanState
+from posy.plans.rosters import Roster
 from posy.plans.selectors import MyPlansTab
-
-# One instance serves every row, since building a serializer copies its fields.
-USER_SUMMARY = UserSummarySerializer()
 
 
 class PlanQuerySerializer(serializers.Serializer):
@@ -78,96 +74,75 @@ class PinSerializer(serializers.Serializer):
 class PlanSerializer(serializers.Serializer):
     """A Plan as a list shows it. It has no field for the exact spot."""
 
-    id = serializers.UUIDField()
-    title = serializers.CharField()
-    category = serializers.ChoiceField(PlanCategory.choices)
-    starts_at = serializers.DateTimeField(allow_null=True)
-    ends_at = serializers.DateTimeField(allow_null=True)
-    area_name = serializers.CharField()
+    id = serializers.UUIDField(source="plan.id")
+    title = serializers.CharField(source="plan.title")
+    category = serializers.ChoiceField(PlanCategory.choices, source="plan.category")
+    starts_at = serializers.DateTimeField(source="plan.starts_at", allow_null=True)
+    ends_at = serializers.DateTimeField(source="plan.ends_at", allow_null=True)
+    area_name = serializers.CharField(source="plan.area_name")
     pin = serializers.SerializerMethodField()
     distance_km = serializers.SerializerMethodField()
-    capacity = serializers.IntegerField()
-    approved_count = serializers.IntegerField()
-    auto_approve = serializers.BooleanField()
-    vibe_mode = serializers.BooleanField()
-    state = serializers.ChoiceField(PlanState.choices)
-    members = serializers.SerializerMethodField(help_text="Host first. At most 3 in a list.")
+    capacity = serializers.IntegerField(source="plan.capacity")
+    approved_count = serializers.IntegerField(source="plan.approved_count")
+    auto_approve = serializers.BooleanField(source="plan.auto_approve")
+    vibe_mode = serializers.BooleanField(source="plan.vibe_mode")
+    state = serializers.ChoiceField(PlanState.choices, source="plan.state")
+    members = UserSummarySerializer(many=True, help_text="Host first. At most 3 in a list.")
     my_status = serializers.ChoiceField(MemberStatus.choices, allow_null=True)
-    my_role = serializers.SerializerMethodField()
+    my_role = serializers.ChoiceField(MemberRole.choices, allow_null=True)
     is_confirmed = serializers.BooleanField()
     request_count = serializers.IntegerField(help_text="0 for everyone but the host.")
 
-    @extend_schema_field(UserSummarySerializer(many=True))
-    def get_members(self, plan: Any) -> list[dict[str, Any]]:
-        return [USER_SUMMARY.to_representation(item.user) for item in plan.visible_memberships]
-
     @extend_schema_field(PinSerializer(allow_null=True))
-    def get_pin(self, plan: Plan) -> dict[str, float] | None:
+    def get_pin(self, roster: Roster) -> dict[str, float] | None:
+        plan = roster.plan
         # A Vibe group's position is its founder's location.
         if plan.vibe_mode or plan.lat is None or plan.lng is None:
             return None
         return {"lat": plan.lat, "lng": plan.lng}
 
-    def get_distance_km(self, plan: Plan) -> int | None:
-        viewer = self.context["viewer"]
-        if plan.lat is None or plan.lng is None or viewer.lat is None:
+    def get_distance_km(self, roster: Roster) -> int | None:
+        plan, viewer = roster.plan, roster.viewer
+        if plan.lat is None or plan.lng is None or viewer.lat is None or viewer.lng is None:
             return None
         return round_distance_km(get_distance_km(viewer.lat, viewer.lng, plan.lat, plan.lng))
 
-    @extend_schema_field(serializers.ChoiceField(MemberRole.choices, allow_null=True))
-    def get_my_role(self, plan: Any) -> str | None:
-        if plan.my_status != MemberStatus.APPROVED:
-            return None
-        return MemberRole.HOST if plan.host_id == self.context["viewer"].id else MemberRole.MEMBER
-
 
 class PlanHostSerializer(UserSummarySerializer):
-    hosted_count = serializers.IntegerField()
+    hosted_count = serializers.SerializerMethodField(help_text="Her Plans that took place.")
+
+    def get_hosted_count(self, host: User) -> int:
+        return int(self.context["detail"].hosted_count)
 
 
 class PlanDetailSerializer(PlanSerializer):
-    description = serializers.CharField()
-    host = serializers.SerializerMethodField()
+    # Takes the `PlanDetail` of the serialized roster as `context["detail"]`.
+
+    description = serializers.CharField(source="plan.description")
+    host = PlanHostSerializer(allow_null=True)
     has_spot = serializers.SerializerMethodField()
     spot_text = serializers.SerializerMethodField(help_text="Null unless she is approved.")
     channel_id = serializers.SerializerMethodField(help_text="Null unless she is approved.")
-    confirmed_user_ids = serializers.SerializerMethodField(
-        help_text="Empty unless she is approved."
+    confirmed_user_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="Empty unless she is approved."
     )
-    waitlist_count = serializers.SerializerMethodField()
-    waitlist_position = serializers.SerializerMethodField(help_text="Starts at 1.")
-    has_blocked_member = serializers.BooleanField(
+    waitlist_count = serializers.IntegerField()
+    waitlist_position = serializers.IntegerField(allow_null=True, help_text="Starts at 1.")
+    has_blocked_member = serializers.SerializerMethodField(
         help_text="Whether a member whom she has blocked has a seat."
     )
 
-    @extend_schema_field(PlanHostSerializer(allow_null=True))
-    def get_host(self, plan: Any) -> dict[str, Any] | None:
-        for membership in plan.visible_memberships:
-            if membership.role == MemberRole.HOST:
-                summary = USER_SUMMARY.to_representation(membership.user)
-                return {**summary, "hosted_count": plan.hosted_count}
-        return None
+    def get_has_spot(self, roster: Roster) -> bool:
+        return bool(roster.plan.spot_text)
 
-    def get_has_spot(self, plan: Plan) -> bool:
-        return bool(plan.spot_text)
+    def get_spot_text(self, roster: Roster) -> str | None:
+        return (roster.plan.spot_text or None) if roster.has_seat else None
 
-    def get_spot_text(self, plan: Any) -> str | None:
-        return (plan.spot_text or None) if plan.my_status == MemberStatus.APPROVED else None
+    def get_channel_id(self, roster: Roster) -> UUID | None:
+        return roster.plan.channel_id if roster.has_seat else None
 
-    def get_channel_id(self, plan: Any) -> UUID | None:
-        return plan.channel_id if plan.my_status == MemberStatus.APPROVED else None
-
-    def get_confirmed_user_ids(self, plan: Any) -> list[UUID]:
-        if plan.my_status != MemberStatus.APPROVED:
-            return []
-        return [member.user_id for member in plan.visible_memberships if member.is_confirmed]
-
-    def get_waitlist_count(self, plan: Any) -> int:
-        return len(plan.waitlist_ids)
-
-    def get_waitlist_position(self, plan: Any) -> int | None:
-        viewer_id = self.context["viewer"].id
-        return plan.waitlist_ids.index(viewer_id) + 1 if viewer_id in plan.waitlist_ids else None
+    def get_has_blocked_member(self, roster: Roster) -> bool:
+        return bool(self.context["detail"].has_blocked_member)
 
 
 class JoinRequestSerializer(serializers.Serializer):

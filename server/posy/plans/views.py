@@ -14,6 +14,7 @@ from posy.common.validation import get_query_params, parse_input
 from posy.plans import selectors, services
 from posy.plans.filters import PlanFilter
 from posy.plans.models import Plan
+from posy.plans.rosters import load_rosters
 from posy.plans.serializers import (
     JoinRequestSerializer,
     MyPlansQuerySerializer,
@@ -26,18 +27,21 @@ from posy.plans.serializers import (
 )
 
 PLAN_PAGE_SIZE = 20
+CARD_AVATAR_COUNT = 3
 
 
 def render_plan(request: MemberRequest, plan_id: UUID, status: int = 200) -> Response:
-    plan = selectors.get_plan_detail(plan_id=plan_id, user=request.user)
-    return Response(PlanDetailSerializer(plan, context={"viewer": request.user}).data, status)
+    detail = selectors.get_plan_detail(plan_id=plan_id, user=request.user)
+    return Response(PlanDetailSerializer(detail.roster, context={"detail": detail}).data, status)
 
 
 def render_plan_page(
     request: MemberRequest, plans: QuerySet[Plan], ordering: tuple[str, ...]
 ) -> Response:
     rows, cursor = paginate(request, plans, ordering=ordering, page_size=PLAN_PAGE_SIZE)
-    serializer = PlanSerializer(rows, many=True, context={"viewer": request.user})
+    serializer = PlanSerializer(
+        load_rosters(rows, request.user, member_limit=CARD_AVATAR_COUNT), many=True
+    )
     return Response({"results": serializer.data, "next": cursor})
 
 
