@@ -35,6 +35,8 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
+    // A page that was reloaded offline needs this to reach the test server again.
+    permissions: ['local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

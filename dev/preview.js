@@ -14,11 +14,13 @@ import { hydrateStores, resetMemberStores } from '../src/store/createStore';
 import { selectLanguage } from '../src/store/languageStore';
 import { useSessionStore } from '../src/store/sessionStore';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { simulateSystemSettings } from './simulateSystemSettings';
 
 const ICON_FONT_FILE = require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 
 const { apiUrl, token, language, signOut } = window.posyLaunchOptions;
 const services = createBrowserServices({ apiUrl });
+simulateSystemSettings(services.system);
 
 /** Changes the language and, unlike a phone, the layout direction without a restart. */
 function setLanguage(code) {

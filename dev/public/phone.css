@@ -86,3 +86,8 @@ html.large-text
   :is([role='heading'], [role='tab'] div[dir='auto']:not([aria-hidden])) {
   zoom: 1.3 !important;
 }
+
+/* The hidden copy of a growing field's text, which gives the field its height. */
+html.large-text div[aria-hidden]:has(+ textarea) {
+  zoom: 2;
+}

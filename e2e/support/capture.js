@@ -104,5 +104,7 @@ export async function captureScreen(
       fullPage,
     });
     await VARIANTS[variant](page, false);
+    // Media query listeners run at the next frame, and the next variant must not overtake them.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 }

@@ -43,8 +43,14 @@ function toggleClass(page, className, isEnabled) {
   );
 }
 
-export function setKeyboardOpen(page, isOpen) {
-  return toggleClass(page, 'keyboard-open', isOpen);
+export async function setKeyboardOpen(page, isOpen) {
+  await toggleClass(page, 'keyboard-open', isOpen);
+  // On a phone, KeyboardAwareScrollView does this.
+  await page.evaluate(() =>
+    document
+      .querySelector('input:focus, textarea:focus')
+      ?.scrollIntoView({ block: 'nearest' }),
+  );
 }
 
 export function setLargeText(page, isEnabled) {

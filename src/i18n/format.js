@@ -45,7 +45,7 @@ function formatInstant(date, options) {
 function getTimeOptions() {
   return uses24HourClock()
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit' };
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 }
 
 function getDayOptions(date, month) {

@@ -10,6 +10,7 @@ import {
   radius,
   spacing,
 } from '../../constants/theme';
+import { useRegisterModal } from '../../store/modalStore';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 240;
@@ -38,6 +39,9 @@ export function BottomSheet({
   const isOpenRef = useRef(false);
   const [slideOffset] = useState(() => new Animated.Value(0));
 
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  useRegisterModal(isOnScreen);
+
   // The library's drag handler keeps the callbacks of the first render.
   const latestProps = useRef(null);
   useEffect(() => {
@@ -53,8 +57,10 @@ export function BottomSheet({
     }
   }, [visible]);
 
-  // The library animates a fixed height; this sheet fits its content and slides instead.
-  function slideIn() {
+  function handleOpen() {
+    setIsOnScreen(true);
+    // The library animates a fixed height; this sheet fits its content and slides instead.
+
     if (!isMotionReduced) {
       slideOffset.setValue(SLIDE_DISTANCE);
       Animated.timing(slideOffset, {
@@ -66,6 +72,11 @@ export function BottomSheet({
     }
   }
 
+  function handleClosed() {
+    setIsOnScreen(isOpenRef.current);
+    latestProps.current.onClosed?.();
+  }
+
   function handleHide() {
     isOpenRef.current = false;
     if (latestProps.current.visible) {
@@ -73,7 +84,7 @@ export function BottomSheet({
     }
     // Modal has no onDismiss on Android.
     if (Platform.OS === 'android') {
-      latestProps.current.onClosed?.();
+      handleClosed();
     }
   }
 
@@ -84,7 +95,7 @@ export function BottomSheet({
       closeDuration={0}
       draggable={dismissible}
       closeOnPressMask={dismissible}
-      onOpen={slideIn}
+      onOpen={handleOpen}
       onClose={handleHide}
       customStyles={{
         wrapper: [styles.backdrop, { paddingTop: insets.top + spacing.md }],
@@ -101,7 +112,7 @@ export function BottomSheet({
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
         onRequestClose: () => dismissible && onClose(),
-        onDismiss: () => latestProps.current.onClosed?.(),
+        onDismiss: handleClosed,
       }}
       // Android draws edge to edge, so its window does not resize for the keyboard either.
       customAvoidingViewProps={{

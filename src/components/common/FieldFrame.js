@@ -46,6 +46,7 @@ export const useFieldStyles = createStyles(
       borderRadius: radius.md,
       borderWidth: sizes.border,
       borderColor: colors.fieldBorder,
+      backgroundColor: colors.surface,
     },
     focused: {
       borderColor: colors.primary,

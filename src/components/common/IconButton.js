@@ -6,11 +6,7 @@ import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  outline: {
-    background: 'transparent',
-    foreground: 'primary',
-    border: 'divider',
-  },
+  outline: { background: 'surface', foreground: 'primary', border: 'divider' },
   surface: { background: 'surface', foreground: 'primary' },
   plain: {
     background: 'transparent',

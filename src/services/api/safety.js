@@ -19,6 +19,14 @@ export async function createBlock(userId) {
   return data;
 }
 
+/** @returns {Promise<{results: Schemas['FormerMatch'][], next: string | null}>} */
+export async function fetchFormerMatches(cursor) {
+  const { data } = await apiClient.get('/reports/former-matches', {
+    params: { cursor },
+  });
+  return data;
+}
+
 export async function deleteBlock(userId) {
   await apiClient.delete(`/blocks/${userId}`);
 }

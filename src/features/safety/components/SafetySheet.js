@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/common';
-import { useSafetyStore } from '../store/useSafetyStore';
 import { BlockStep, ReportSentStep } from './BlockSteps';
 import { MenuStep } from './MenuStep';
 import { ReasonStep, ReportNoteStep } from './ReportSteps';
@@ -24,19 +23,10 @@ export function SafetySheet({
   children,
 }) {
   const { t } = useTranslation();
-  const setSafetySheetOpen = useSafetyStore(state => state.setSafetySheetOpen);
   const [flow, setFlow] = useState(INITIAL_FLOW);
   const afterClose = useRef(null);
   const updateFlow = changes =>
     setFlow(current => ({ ...current, ...changes }));
-
-  useEffect(() => {
-    if (visible) {
-      setSafetySheetOpen(true);
-    }
-  }, [visible, setSafetySheetOpen]);
-  // A block can unmount the caller while the sheet is still open.
-  useEffect(() => () => setSafetySheetOpen(false), [setSafetySheetOpen]);
 
   function closeThen(callback) {
     afterClose.current = callback;
@@ -47,7 +37,6 @@ export function SafetySheet({
     const callback = afterClose.current;
     afterClose.current = null;
     setFlow(INITIAL_FLOW);
-    setSafetySheetOpen(false);
     callback?.();
   }
 

@@ -13,6 +13,7 @@ import {
   SheetRows,
 } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
+import { useModalLock } from '../../../store/modalStore';
 import { getErrorMessage } from '../../../utils/errors';
 import { usePlansStore } from '../../plans/store/usePlansStore';
 import { useSafetyStore } from '../store/useSafetyStore';
@@ -66,10 +67,10 @@ function SharedPlanRow({ plan }) {
 export function SharedPlanNotice() {
   const { t } = useTranslation();
   const notice = useSafetyStore(state => state.sharedPlanNotice);
-  const isSafetySheetOpen = useSafetyStore(state => state.isSafetySheetOpen);
+  const hasModalLock = useModalLock(notice !== null);
   const dismiss = useSafetyStore(state => state.dismissSharedPlanNotice);
   const [closedNotice, setClosedNotice] = useState(null);
-  if (!notice) {
+  if (!hasModalLock) {
     return null;
   }
 
@@ -80,7 +81,7 @@ export function SharedPlanNotice() {
   });
   return (
     <BottomSheet
-      visible={!isSafetySheetOpen && closedNotice !== notice}
+      visible={closedNotice !== notice}
       onClose={close}
       onClosed={dismiss}
       label={title}

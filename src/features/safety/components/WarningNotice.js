@@ -10,6 +10,7 @@ import {
   SheetMessage,
 } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
+import { useModalLock } from '../../../store/modalStore';
 import { useSessionStore } from '../../../store/sessionStore';
 import { getErrorMessage } from '../../../utils/errors';
 import { useSafetyStore } from '../store/useSafetyStore';
@@ -23,7 +24,8 @@ export function WarningNotice() {
   const { run, isPending, error } = useAction(acknowledgeWarning, {
     onError: null,
   });
-  if (!warning) {
+  const hasModalLock = useModalLock(Boolean(warning));
+  if (!hasModalLock) {
     return null;
   }
 

@@ -63,6 +63,11 @@ export function SafetyCentreScreen({ navigation }) {
           title={t('safety.blocked.title')}
           onPress={() => navigation.navigate('BlockedMembers')}
         />
+        <ListRow
+          icon="flag-outline"
+          title={t('safety.formerMatches.title')}
+          onPress={() => navigation.navigate('FormerMatches')}
+        />
         <ContactRow />
       </ListGroup>
     </ScrollScreen>

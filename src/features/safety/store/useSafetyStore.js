@@ -6,9 +6,10 @@ import { useSessionStore } from '../../../store/sessionStore';
 export const useSafetyStore = createMemberStore((set, get) => ({
   blocks: [],
   blocksCursor: null,
+  formerMatches: [],
+  formerMatchesCursor: null,
   /** `{user, plans}`: the Plans that the member still shares with someone she has just blocked. */
   sharedPlanNotice: null,
-  isSafetySheetOpen: false,
   /** Undefined until loaded, and null when she has not appealed. */
   appeal: undefined,
 
@@ -39,9 +40,22 @@ export const useSafetyStore = createMemberStore((set, get) => ({
     set({ blocks: [...get().blocks, ...results], blocksCursor: next });
   },
 
-  dismissSharedPlanNotice: () => set({ sharedPlanNotice: null }),
+  loadFormerMatches: async () => {
+    const { results, next } = await safetyApi.fetchFormerMatches();
+    set({ formerMatches: results, formerMatchesCursor: next });
+  },
 
-  setSafetySheetOpen: isSafetySheetOpen => set({ isSafetySheetOpen }),
+  loadMoreFormerMatches: async () => {
+    const { results, next } = await safetyApi.fetchFormerMatches(
+      get().formerMatchesCursor,
+    );
+    set({
+      formerMatches: [...get().formerMatches, ...results],
+      formerMatchesCursor: next,
+    });
+  },
+
+  dismissSharedPlanNotice: () => set({ sharedPlanNotice: null }),
 
   acknowledgeWarning: async () => {
     await safetyApi.acknowledgeWarning();

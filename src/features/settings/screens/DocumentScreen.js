@@ -8,13 +8,22 @@ import { GuidelinesList } from '../../safety/components/GuidelinesList';
 
 const SECTIONS_BY_DOCUMENT = {
   guidelines: ['enforcement'],
-  terms: ['eligibility', 'conduct', 'content', 'meetups', 'premium', 'ending'],
+  terms: [
+    'eligibility',
+    'conduct',
+    'content',
+    'meetups',
+    'moderation',
+    'premium',
+    'leaving',
+  ],
   privacy: [
     'collected',
-    'visible',
     'verification',
     'location',
-    'sharing',
+    'members',
+    'moderators',
+    'ads',
     'rights',
   ],
 };

@@ -12,7 +12,7 @@ import {
   SkeletonList,
   SwitchRow,
 } from '../../../components/common';
-import { spacing } from '../../../constants/theme';
+import { sizes, spacing } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
 import { useLoader } from '../../../hooks/useLoader';
 import { useServices } from '../../../services/ServicesContext';
@@ -78,7 +78,7 @@ export function NotificationSettingsScreen() {
       <ScreenState
         request={request}
         hasContent={notificationPreferences !== null}
-        skeleton={<SkeletonList rowCount={3} />}
+        skeleton={<SkeletonList rowCount={1} rowHeight={3 * sizes.button} />}
       >
         <ScrollView contentContainerStyle={styles.content}>
           {permission && permission !== 'granted' && (

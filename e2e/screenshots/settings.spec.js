@@ -1,0 +1,98 @@
+import {
+  captureScreen,
+  createMember,
+  expect,
+  failRequests,
+  getDemoMember,
+  MAIN_VARIANTS,
+  navigateTo,
+  setOffline,
+  setPermission,
+  stallRequests,
+  test,
+} from '../support';
+
+const PREFERENCES_PATH = '/me/notification-preferences';
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp(await getDemoMember('Amara'), {
+    route: 'Settings',
+  });
+  await captureScreen(page, 'settings/settings', { variants: MAIN_VARIANTS });
+
+  await page.getByText(/^Version/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/settings-end');
+
+  await page.getByRole('button', { name: 'Log out' }).click();
+  await captureScreen(page, 'settings/log-out', { variants: ['dark'] });
+});
+
+test('language', async ({ openApp }) => {
+  const page = await openApp(await createMember(), { route: 'Language' });
+  await captureScreen(page, 'settings/language');
+
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'settings/language-restart');
+});
+
+test('notifications', async ({ openApp }) => {
+  const page = await openApp(await createMember());
+  const reopenScreen = async () => {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await navigateTo(page, 'NotificationSettings');
+  };
+
+  const resumeRequests = await stallRequests(page, PREFERENCES_PATH);
+  await navigateTo(page, 'NotificationSettings');
+  await captureScreen(page, 'settings/notifications-loading');
+  await resumeRequests();
+
+  await reopenScreen();
+  await page.getByRole('switch', { name: 'Plans' }).click();
+  await captureScreen(page, 'settings/notifications', {
+    variants: ['dark', 'ar'],
+  });
+
+  await setPermission(page, 'notifications', 'denied');
+  await reopenScreen();
+  await captureScreen(page, 'settings/notifications-denied', {
+    variants: ['largeText'],
+  });
+
+  await setOffline(page, true);
+  await page.getByRole('switch', { name: 'Matches' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'settings/notifications-offline');
+});
+
+test('notifications that fail to load', async ({ openApp }) => {
+  const page = await openApp(await createMember(), {
+    route: 'NotificationSettings',
+    beforeLoad: newPage => failRequests(newPage, PREFERENCES_PATH),
+  });
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'settings/notifications-error');
+});
+
+test('documents', async ({ openApp }) => {
+  const page = await openApp(null);
+  for (const name of ['guidelines', 'terms', 'privacy']) {
+    await navigateTo(page, 'Document', { name });
+    await captureScreen(page, `settings/document-${name}`);
+  }
+});
+
+test('account deletion', async ({ openApp }) => {
+  const page = await openApp(await createMember({ isPremium: true }), {
+    route: 'DeleteAccount',
+  });
+  await captureScreen(page, 'settings/delete-account', {
+    variants: ['small', 'dark'],
+  });
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await captureScreen(page, 'settings/delete-account-confirm', {
+    variants: ['largeText'],
+  });
+});
