@@ -6,9 +6,10 @@ from uuid import uuid4
 from django.db.models import F, QuerySet
 
 from dev.demo.discovery import create_like
+from dev.demo.id_cards import personalize_id_card
 from dev.demo.members import DemoMembers
 from dev.member_factory import create_image, create_member
-from posy.accounts.models import Moderator, Photo, User, UserState, Verification
+from posy.accounts.models import Moderator, Photo, User, UserState, Verification, VerificationStatus
 from posy.chat.models import Message
 from posy.chat.services import post_message
 from posy.discovery.selectors import filter_pair_matches
@@ -59,6 +60,8 @@ def load_verifications() -> None:
             bio=bio,
         )
         backdate_rows(Verification.objects.filter(user=applicant), hours=hours)
+    for verification in Verification.objects.filter(status=VerificationStatus.PENDING):
+        personalize_id_card(verification)
 
 
 def load_reports(members: DemoMembers, moderator: Moderator) -> None:

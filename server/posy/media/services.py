@@ -59,20 +59,22 @@ def open_media_file(*, media_id: UUID, variant: str = "full") -> IO[bytes]:
     return default_storage.open(get_storage_path(media_file, variant))
 
 
-def copy_media_file(*, media_id: UUID) -> MediaFile:
-    """Return an ownerless copy, which outlives the deletion of the owner's account."""
-    original = MediaFile.objects.get(id=media_id)
-    copy = MediaFile.objects.create(
-        kind=original.kind,
-        width=original.width,
-        height=original.height,
-        duration_ms=original.duration_ms,
-        is_attached=True,
-    )
-    for variant in VARIANTS_BY_KIND[original.kind]:
-        with default_storage.open(get_storage_path(original, variant)) as source:
-            default_storage.save(get_storage_path(copy, variant), source)
-    return copy
+def copy_media_files(*, media_ids: Iterable[UUID]) -> dict[UUID, MediaFile]:
+    """Return ownerless copies by original id. They outlive the deletion of the owner's account."""
+    copies = {}
+    for original in MediaFile.objects.filter(id__in=list(media_ids)):
+        copy = copies[original.id] = MediaFile(
+            kind=original.kind,
+            width=original.width,
+            height=original.height,
+            duration_ms=original.duration_ms,
+            is_attached=True,
+        )
+        for variant in VARIANTS_BY_KIND[original.kind]:
+            with default_storage.open(get_storage_path(original, variant)) as source:
+                default_storage.save(get_storage_path(copy, variant), source)
+    MediaFile.objects.bulk_create(copies.values())
+    return copies
 
 
 def delete_media_files(*, media_ids: Iterable[UUID]) -> None:

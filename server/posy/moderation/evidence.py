@@ -7,7 +7,7 @@ from posy.accounts.models import User
 from posy.chat.models import ChannelKind, ChannelMember, Message, MessageKind
 from posy.chat.selectors import get_message_summary
 from posy.media.models import MediaFile
-from posy.media.services import copy_media_file
+from posy.media.services import copy_media_files
 from posy.plans.models import Plan
 
 PRECEDING_MESSAGE_COUNT = 10
@@ -98,9 +98,7 @@ def collect_evidence(
     message_media_ids = [
         item.media_file_id for item in messages if item.media_file_id and item.sender == target
     ]
-    copies = {
-        media_id: copy_media_file(media_id=media_id) for media_id in photo_ids + message_media_ids
-    }
+    copies = copy_media_files(media_ids=photo_ids + message_media_ids)
     copy_ids: dict[UUID | None, UUID] = {media_id: copy.id for media_id, copy in copies.items()}
     evidence: Evidence = {
         "first_name": target.first_name,

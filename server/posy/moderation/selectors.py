@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from django.db.models import Case, F, Q, QuerySet, When
 from django.utils import timezone
 
 from posy.accounts.models import Block, User, UserState
+from posy.chat.models import Message
 from posy.common.errors import NotFoundError
 from posy.discovery.models import Match
 from posy.discovery.selectors import list_matches
@@ -56,6 +58,12 @@ def get_former_matches(user: User) -> QuerySet[Match]:
 
 def get_open_reports(target: User) -> QuerySet[Report]:
     return target.received_reports.filter(status=ReportStatus.OPEN)
+
+
+def get_removable_messages(member: User, message_ids: Collection[UUID | str]) -> QuerySet[Message]:
+    """Her messages stay in their chats, without a sender, after she deletes her account."""
+    sender = None if member.state == UserState.DELETED else member
+    return Message.objects.filter(id__in=message_ids, sender=sender, removed_at=None)
 
 
 def get_active_restrictions() -> QuerySet[Sanction]:

@@ -22,7 +22,7 @@ def results_by_case():
 def get_results(db, scenario, published_events, results_by_case):
     """Return a function that gives `{caller: Result}` for a case, which it runs only once."""
 
-    def get(case):
+    def get_case_results(case):
         if case not in results_by_case:
             results_by_case[case] = {
                 caller: run_cell(scenario, published_events, case, caller)
@@ -30,4 +30,4 @@ def get_results(db, scenario, published_events, results_by_case):
             }
         return results_by_case[case]
 
-    return get
+    return get_case_results

@@ -8,7 +8,7 @@ from posy.accounts.tests.factories import UserFactory
 from posy.accounts.tests.helpers import create_upload
 from posy.common.errors import ApiError
 from posy.media.models import MediaFile
-from posy.media.services import attach_media_file, copy_media_file, open_media_file
+from posy.media.services import attach_media_file, copy_media_files, open_media_file
 from posy.media.tasks import delete_unattached_uploads
 from posy.media.user_data import delete_user_data, export_user_data
 
@@ -48,7 +48,7 @@ def test_deletion_removes_every_file_from_disk(user, settings, django_capture_on
 
 
 def test_copy_outlives_the_account(user, django_capture_on_commit_callbacks):
-    copy = copy_media_file(media_id=create_upload(user).id)
+    [copy] = copy_media_files(media_ids=[create_upload(user).id]).values()
 
     with django_capture_on_commit_callbacks(execute=True):
         delete_user_data(user=user)

@@ -124,7 +124,11 @@ class BlockedTermForm(forms.Form):
 
 
 class PromotionForm(forms.ModelForm):
-    url = forms.URLField(label="Link", assume_scheme="https")
+    url = forms.URLField(
+        label="Link",
+        assume_scheme="https",
+        error_messages={"invalid": "Enter a link that starts with https://"},
+    )
     language = forms.ChoiceField(
         choices=[
             ("", "Every language"),
@@ -144,7 +148,6 @@ class PromotionForm(forms.ModelForm):
             "is_active": "Show to free members",
         }
         help_texts = {"ends_at": "Leave empty to keep it running."}
-        error_messages = {"url": {"invalid": "Enter a link that starts with https://."}}
         widgets = {
             "body": forms.Textarea(attrs={"rows": 2}),
             "ends_at": forms.DateTimeInput(

@@ -7,7 +7,7 @@ from django.db.models import Q, QuerySet
 
 from posy.accounts.models import User
 from posy.moderation.models import AuditEntry, Report, ReportStatus
-from posy.moderation.selectors import get_active_restrictions
+from posy.moderation.selectors import get_active_restrictions, get_removable_messages
 from posy.moderation.services.decisions import BIO_CONTENT_ID
 from posy.moderation.services.sanctions import can_sanction
 
@@ -55,7 +55,7 @@ def get_reported_object_ids(reports: Iterable[Report]) -> list[UUID]:
 
 def list_removable_content(member: User, reported_ids: list[UUID]) -> list[RemovableContent]:
     """Return her messages and Plans among `reported_ids`, then her bio and photos."""
-    messages = member.messages.filter(id__in=reported_ids, removed_at=None)
+    messages = get_removable_messages(member, reported_ids)
     plans = member.hosted_plans.filter(id__in=reported_ids)
     return [
         *(

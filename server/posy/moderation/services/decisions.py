@@ -11,6 +11,7 @@ from posy.accounts.models import Moderator, User
 from posy.accounts.services import publish_account_change, reject_photo
 from posy.chat.services import remove_message
 from posy.moderation.models import AuditAction, SanctionKind
+from posy.moderation.selectors import get_removable_messages
 from posy.moderation.services.audit import record_audit_entry
 from posy.moderation.services.locks import lock_member
 from posy.moderation.services.sanctions import ban_member, suspend_member, warn_member
@@ -61,7 +62,7 @@ def apply_decision(*, moderator: Moderator, member_id: UUID, decision: Decision)
 def remove_content(*, moderator: Moderator, member: User, content_ids: Collection[str]) -> None:
     object_ids = [content_id for content_id in content_ids if content_id != BIO_CONTENT_ID]
     removed_labels = []
-    for message in member.messages.filter(id__in=object_ids, removed_at=None):
+    for message in get_removable_messages(member, object_ids):
         remove_message(message_id=message.id)
         removed_labels.append("Message")
     for plan in member.hosted_plans.filter(id__in=object_ids):

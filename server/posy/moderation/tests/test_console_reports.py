@@ -124,6 +124,16 @@ def test_removal_erases_the_message(console, target, flagged_message):
     assert flagged_message.text == ""
 
 
+def test_removal_erases_the_message_of_a_deleted_member(console, target, flagged_message):
+    report = file_report(target)
+    delete_account(user=target)
+
+    post_report_decision(console, [report], "remove", content_ids=flagged_message.id)
+
+    flagged_message.refresh_from_db()
+    assert flagged_message.text == ""
+
+
 def test_removal_cancels_the_plan(console, target):
     plan = create_meetup(target)
 

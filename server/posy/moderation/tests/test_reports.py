@@ -79,6 +79,16 @@ def test_report_21_of_a_day_returns_429(api_client, reporter, target):
     assert post_report(api_client(reporter), target).status_code == 429
 
 
+@pytest.mark.parametrize("photo_count", [1, 6])
+def test_query_count_is_independent_of_the_photo_count(
+    reporter, target, django_assert_num_queries, photo_count
+):
+    create_photos(target, photo_count, is_approved=True)
+
+    with django_assert_num_queries(10):
+        file_report(target, reporter)
+
+
 def test_message_report_copies_the_surrounding_messages(reporter, target, channel_id):
     create_message(channel_id, reporter, "Before")
     message = create_message(channel_id, target, "Insult")

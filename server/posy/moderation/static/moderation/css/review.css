@@ -123,6 +123,10 @@ blockquote {
   border-radius: var(--radius-small);
 }
 
+.message audio {
+  max-width: 100%;
+}
+
 .history {
   padding: 0;
   list-style: none;
