@@ -1,4 +1,5 @@
 export const MAX_TILT_DEGREES = 15;
+export const DRAG_START_DISTANCE = 8;
 export const COMMIT_WIDTH_RATIO = 0.3;
 /** In dp per second. */
 const FLICK_VELOCITY = 700;

@@ -12,8 +12,16 @@ import {
 } from '../../../constants/theme';
 import { useServices } from '../../../services/ServicesContext';
 import { useOpenPromotion } from '../../subscription/hooks/useOpenPromotion';
+import { MAX_CAPTION_FONT_SCALE } from './PhotoCaption';
 
-export function AdCard({ promotion, isActive }) {
+const TEXT_PROPS = {
+  color: 'onArt',
+  align: 'center',
+  numberOfLines: 4,
+  maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
+};
+
+export function AdCard({ promotion, isActive, isCompact }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { gradients } = useTheme();
@@ -35,16 +43,15 @@ export function AdCard({ promotion, isActive }) {
           style={styles.art}
         />
       </View>
-      <Text variant="heading" color="onArt" align="center" numberOfLines={3}>
+      <Text variant={isCompact ? 'item' : 'heading'} {...TEXT_PROPS}>
         {promotion.title}
       </Text>
-      <Text color="onArt" align="center" numberOfLines={4}>
-        {promotion.body}
-      </Text>
+      {!isCompact && <Text {...TEXT_PROPS}>{promotion.body}</Text>}
       <Button
         label={promotion.actionLabel}
         icon="open-in-new"
         onPress={() => isActive && openPromotion(promotion)}
+        size={isCompact ? 'small' : 'large'}
         style={styles.action}
       />
     </Gradient>
@@ -60,7 +67,9 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   label: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    top: spacing.md,
+    start: spacing.md,
     paddingVertical: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.ms,
     borderRadius: radius.sm,
@@ -73,5 +82,5 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   art: { width: sizes.artLg, height: sizes.artLg, maxHeight: '100%' },
-  action: { marginTop: spacing.md },
+  action: { marginTop: spacing.sm },
 }));

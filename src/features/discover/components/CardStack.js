@@ -6,13 +6,15 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { createStyles, spacing } from '../../../constants/theme';
+import { createStyles, radius, spacing } from '../../../constants/theme';
 import { AdCard } from './AdCard';
 import { ProfileCard } from './ProfileCard';
 import { SwipeableCard } from './SwipeableCard';
 
+const COMPACT_CARD_HEIGHT = 400;
 const NEXT_CARD_SCALE = 0.92;
 const NEXT_CARD_OVERHANG = spacing.sm;
+const UNCOVERED_DRAG_PROGRESS = 0.15;
 
 function StackLayer({
   card,
@@ -24,10 +26,14 @@ function StackLayer({
   onSwipe,
   onOpen,
 }) {
+  const styles = useStyles();
+  const userId = card.profile?.id;
+  // A stable handler keeps the carousel from rebuilding its gesture during a drag.
   const handleSwipe = useCallback(
-    action => onSwipe(card, action),
-    [card, onSwipe],
+    action => onSwipe(userId, action),
+    [onSwipe, userId],
   );
+  const isCompact = size.height < COMPACT_CARD_HEIGHT;
 
   // The next card grows into place while the top card leaves.
   const animatedStyle = useAnimatedStyle(() => {
@@ -42,6 +48,11 @@ function StackLayer({
       ],
     };
   });
+
+  // A plain cover makes the edge that shows under the top card look the same for every photo.
+  const coverStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - dragProgress.get() / UNCOVERED_DRAG_PROGRESS),
+  }));
 
   return (
     <Animated.View
@@ -65,12 +76,22 @@ function StackLayer({
           <ProfileCard
             profile={card.profile}
             isActive={isTop}
+            isCompact={isCompact}
             onOpen={onOpen}
           />
         ) : (
-          <AdCard promotion={card.promotion} isActive={isTop} />
+          <AdCard
+            promotion={card.promotion}
+            isActive={isTop}
+            isCompact={isCompact}
+          />
         )}
       </SwipeableCard>
+      {!isTop && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.cover, coverStyle]}
+        />
+      )}
     </Animated.View>
   );
 }
@@ -110,7 +131,8 @@ export function CardStack({ cards, isLocked, topCardRef, onSwipe, onOpen }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
+  cover: { borderRadius: radius.lg, backgroundColor: colors.primaryTintStrong },
   stack: {
     flex: 1,
     marginHorizontal: spacing.md,

@@ -7,6 +7,7 @@ import { joinDetails } from '../../../i18n/format';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { undoLastPass } from '../store/swipeActions';
 import { useDeckStore } from '../store/useDeckStore';
+import { useSwipeQueueStore } from '../store/useSwipeQueueStore';
 
 const MAX_TITLE_FONT_SCALE = 1.3;
 
@@ -18,6 +19,7 @@ export function DiscoverHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const { cityName, isPremium } = useCurrentUser();
+  const isQuotaKnown = useSwipeQueueStore(state => state.quota !== null);
   const canUndo = useDeckStore(state => state.lastPassedProfile !== null);
 
   return (
@@ -42,12 +44,14 @@ export function DiscoverHeader({
           color="textSecondary"
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {joinDetails([
             cityName,
             isPremium
               ? t('subscription.benefits.swipes')
-              : t('discover.swipesLeft', { count: remainingSwipeCount }),
+              : isQuotaKnown &&
+                t('discover.swipesLeft', { count: remainingSwipeCount }),
           ])}
         </Text>
       </View>

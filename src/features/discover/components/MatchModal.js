@@ -4,21 +4,22 @@ import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Text } from '../../../components/common';
+import { Button, Chip, ChipGroup, Text } from '../../../components/common';
 import {
   createStyles,
   durations,
   spacing,
   useTheme,
 } from '../../../constants/theme';
-import { formatList } from '../../../i18n/format';
 import { navigate } from '../../../navigation/navigationRef';
 import { useServices } from '../../../services/ServicesContext';
+import { useModalLock } from '../../../store/modalStore';
 import { useCurrentUser } from '../../../store/sessionStore';
+import { getInterestIcon } from '../../profile/interests';
 import { useMatchStore } from '../store/useMatchStore';
 import { MatchPhotos } from './MatchPhotos';
 
-const MAX_NAMED_INTEREST_COUNT = 3;
+const MAX_INTEREST_COUNT = 3;
 
 function MatchDialog({ match, onHidden }) {
   const { t } = useTranslation();
@@ -30,9 +31,6 @@ function MatchDialog({ match, onHidden }) {
   const [isVisible, setIsVisible] = useState(true);
   const { user, channelId } = match;
   const title = t('discover.match.title', { name: user.firstName });
-  const interestLabels = user.sharedInterests
-    .slice(0, MAX_NAMED_INTEREST_COUNT)
-    .map(interest => t(`interests.${interest}`));
   const closeModal = () => setIsVisible(false);
 
   function openChat() {
@@ -78,12 +76,19 @@ function MatchDialog({ match, onHidden }) {
             {title}
           </Text>
           <Text color="textSecondary" align="center">
-            {interestLabels.length > 0
-              ? t('discover.match.sharedInterests', {
-                  interests: formatList(interestLabels),
-                })
-              : t('discover.match.message')}
+            {t('discover.match.message')}
           </Text>
+          <ChipGroup style={styles.interests}>
+            {user.sharedInterests.slice(0, MAX_INTEREST_COUNT).map(interest => (
+              <Chip
+                key={interest}
+                label={t(`interests.${interest}`)}
+                icon={getInterestIcon(interest)}
+                variant="tint"
+                size="small"
+              />
+            ))}
+          </ChipGroup>
         </ScrollView>
         <View style={styles.actions}>
           <Button label={t('discover.match.sayHi')} onPress={openChat} />
@@ -101,7 +106,8 @@ function MatchDialog({ match, onHidden }) {
 export function MatchModal() {
   const match = useMatchStore(state => state.matches[0]);
   const removeMatch = useMatchStore(state => state.removeMatch);
-  if (!match) return null;
+  const hasModalLock = useModalLock(Boolean(match));
+  if (!hasModalLock) return null;
 
   return (
     <MatchDialog
@@ -122,6 +128,7 @@ const useStyles = createStyles(() => ({
     padding: spacing.lg,
   },
   title: { marginTop: spacing.lg },
+  interests: { justifyContent: 'center', marginTop: spacing.sm },
   actions: {
     gap: spacing.ms,
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -14,11 +14,17 @@ import {
   durations,
   radius,
   sizes,
+  useTheme,
 } from '../../../constants/theme';
 import { resolveMediaUrl } from '../../../services/api/client';
 import { useServices } from '../../../services/ServicesContext';
 
 const TILT_DEGREES = 8;
+const FRAME_ASPECT_RATIO = 0.84;
+const FRAME_WIDTH_RATIO = 0.8;
+/** What the title, the interests and the buttons need below the photos. */
+const RESERVED_HEIGHT = 380;
+const MIN_FRAME_WIDTH = 160;
 const ENTRY_SPRING = { duration: 2 * durations.normal, dampingRatio: 0.6 };
 
 /** Reanimated skips the spring when the system asks for reduced motion. */
@@ -47,6 +53,15 @@ function SpringIn({ order, tiltDegrees = 0, style, children }) {
 export function MatchPhotos({ ownPhotoUrl, otherPhotoUrl }) {
   const styles = useStyles();
   const { CachedImage } = useServices();
+  const { isRtl } = useTheme();
+  const { width, height, fontScale } = useWindowDimensions();
+  const fittingWidth =
+    (height - RESERVED_HEIGHT * fontScale) * FRAME_ASPECT_RATIO;
+  const frameWidth = Math.max(
+    MIN_FRAME_WIDTH,
+    Math.min(width * FRAME_WIDTH_RATIO, fittingWidth),
+  );
+  const tiltDegrees = isRtl ? -TILT_DEGREES : TILT_DEGREES;
 
   const renderPhoto = url => (
     <View style={styles.photoClip}>
@@ -61,17 +76,17 @@ export function MatchPhotos({ ownPhotoUrl, otherPhotoUrl }) {
   );
 
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { width: frameWidth }]}>
       <SpringIn
         order={0}
-        tiltDegrees={TILT_DEGREES}
+        tiltDegrees={tiltDegrees}
         style={[styles.photo, styles.otherPhoto]}
       >
         {renderPhoto(otherPhotoUrl)}
       </SpringIn>
       <SpringIn
         order={1}
-        tiltDegrees={-TILT_DEGREES}
+        tiltDegrees={-tiltDegrees}
         style={[styles.photo, styles.ownPhoto]}
       >
         {renderPhoto(ownPhotoUrl)}
@@ -87,13 +102,7 @@ export function MatchPhotos({ ownPhotoUrl, otherPhotoUrl }) {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  // The pair is laid out physically, because the tilt of a photo does not mirror.
-  frame: {
-    width: '90%',
-    aspectRatio: 0.84,
-    alignSelf: 'center',
-    direction: 'ltr',
-  },
+  frame: { aspectRatio: FRAME_ASPECT_RATIO, alignSelf: 'center' },
   photo: {
     position: 'absolute',
     width: '58%',
@@ -103,20 +112,26 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     ...shadows.raised,
   },
   photoClip: { flex: 1, borderRadius: radius.lg, overflow: 'hidden' },
-  otherPhoto: { top: 0, right: 0 },
-  ownPhoto: { bottom: 0, left: 0 },
+  otherPhoto: { top: 0, end: 0 },
+  ownPhoto: { bottom: 0, start: 0 },
   wave: {
     position: 'absolute',
     bottom: '12%',
-    left: '50%',
-    width: sizes.avatarLg,
-    height: sizes.avatarLg,
+    start: '50%',
+    width: '23%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
     backgroundColor: colors.surface,
     ...shadows.raised,
   },
-  confetti: { position: 'absolute', top: '6%', left: '8%' },
-  confettiImage: { width: sizes.artSm, height: sizes.artSm },
+  confetti: {
+    position: 'absolute',
+    top: '6%',
+    start: '8%',
+    width: '18%',
+    aspectRatio: 1,
+  },
+  confettiImage: { width: '100%', height: '100%' },
 }));

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../../../constants/theme';
 import { resolveMediaUrl } from '../../../services/api/client';
 import { useServices } from '../../../services/ServicesContext';
+import { TapTarget } from './TapTarget';
 
 const DOT_SIZE = 6;
 
 /** Fills its parent with one of `photos`. Tapping an edge shows the previous or the next. */
-export function PhotoPager({ photos, name, isActive = true }) {
+export function PhotoPager({ photos, name, isActive }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { CachedImage, haptics } = useServices();
@@ -46,14 +47,12 @@ export function PhotoPager({ photos, name, isActive = true }) {
           </View>
           {isActive && (
             <View style={styles.edges}>
-              <Pressable
-                role="button"
+              <TapTarget
                 aria-label={t('discover.previousPhoto')}
                 onPress={() => changePhoto(-1)}
                 style={styles.edge}
               />
-              <Pressable
-                role="button"
+              <TapTarget
                 aria-label={t('discover.nextPhoto')}
                 onPress={() => changePhoto(1)}
                 style={styles.edge}

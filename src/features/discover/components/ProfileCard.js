@@ -1,27 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, Icon, Text, VerifiedBadge } from '../../../components/common';
-import {
-  createStyles,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../constants/theme';
+import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
 import { formatDistance, joinDetails } from '../../../i18n/format';
-import { useServices } from '../../../services/ServicesContext';
-import { INTEREST_ICONS } from '../../profile/interests';
+import { getInterestIcon } from '../../profile/interests';
+import { MAX_CAPTION_FONT_SCALE, PhotoCaption } from './PhotoCaption';
 import { PhotoPager } from './PhotoPager';
+import { TapTarget } from './TapTarget';
 
 const MAX_CHIP_COUNT = 3;
-const SCRIM_FADE_HEIGHT = 96;
+const CAPTION_PROPS = {
+  color: 'onMedia',
+  numberOfLines: 2,
+  maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
+};
 
-export function ProfileCard({ profile, isActive, onOpen }) {
+export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gradients } = useTheme();
-  const { Gradient } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const hasChips = !isCompact && fontScale <= MAX_CAPTION_FONT_SCALE;
   const { firstName, age, vibe, interests, sharedInterests, distanceKm } =
     profile;
   const shownInterests =
@@ -37,36 +36,30 @@ export function ProfileCard({ profile, isActive, onOpen }) {
         />
         <View style={styles.distance}>
           <Icon name="map-marker-outline" size={sizes.iconSm} color="onMedia" />
-          <Text variant="smallStrong" color="onMedia">
+          <Text variant="smallStrong" {...CAPTION_PROPS}>
             {formatDistance(distanceKm)}
           </Text>
         </View>
-        <Gradient
-          colors={gradients.photoScrim}
-          pointerEvents="box-none"
-          style={styles.scrim}
-        >
-          <Pressable
-            role="button"
+        <PhotoCaption fadeHeight={isCompact ? spacing.lg : sizes.art}>
+          <TapTarget
             disabled={!isActive}
             onPress={() => onOpen(profile)}
             style={styles.summary}
           >
             <View style={styles.nameRow}>
               <Text
-                variant="title"
-                color="onMedia"
-                numberOfLines={2}
+                variant={isCompact ? 'subheading' : 'title'}
+                {...CAPTION_PROPS}
                 style={styles.name}
               >
-                {t('discover.nameAndAge', { name: firstName, age })}
+                {t('profile.nameAndAge', { name: firstName, age })}
               </Text>
               <VerifiedBadge size={sizes.icon} color="verifiedOnMedia" />
               <View style={styles.infoIcon}>
                 <Icon name="information-outline" color="onMedia" />
               </View>
             </View>
-            <Text color="onMedia" numberOfLines={2}>
+            <Text {...CAPTION_PROPS}>
               {joinDetails([
                 t('profile.vibeSummary', { vibe: t(`vibes.${vibe}`) }),
                 sharedInterests.length > 0 &&
@@ -75,19 +68,21 @@ export function ProfileCard({ profile, isActive, onOpen }) {
                   }),
               ])}
             </Text>
-            <View style={styles.chips}>
-              {shownInterests.slice(0, MAX_CHIP_COUNT).map(interest => (
-                <Chip
-                  key={interest}
-                  label={t(`interests.${interest}`)}
-                  icon={INTEREST_ICONS[interest]}
-                  variant="media"
-                  size="small"
-                />
-              ))}
-            </View>
-          </Pressable>
-        </Gradient>
+            {hasChips && (
+              <View style={styles.chips}>
+                {shownInterests.slice(0, MAX_CHIP_COUNT).map(interest => (
+                  <Chip
+                    key={interest}
+                    label={t(`interests.${interest}`)}
+                    icon={getInterestIcon(interest)}
+                    variant="media"
+                    size="small"
+                  />
+                ))}
+              </View>
+            )}
+          </TapTarget>
+        </PhotoCaption>
       </View>
     </View>
   );
@@ -119,7 +114,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.mediaScrim,
     pointerEvents: 'none',
   },
-  scrim: { paddingTop: SCRIM_FADE_HEIGHT },
+
   summary: { padding: spacing.md, paddingTop: 0 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },

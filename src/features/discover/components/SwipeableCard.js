@@ -11,13 +11,12 @@ import {
 import { Carousel } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createStyles, durations, useTheme } from '../../../constants/theme';
 import {
-  createStyles,
-  durations,
-  spacing,
-  useTheme,
-} from '../../../constants/theme';
-import { getReleaseDirection, MAX_TILT_DEGREES } from '../swipeGesture';
+  DRAG_START_DISTANCE,
+  getReleaseDirection,
+  MAX_TILT_DEGREES,
+} from '../swipeGesture';
 import { SwipeStamp } from './SwipeStamp';
 
 // A carousel of three pages with the card in the middle: dragging the card toward the end of the
@@ -34,7 +33,8 @@ const RETURN_SPRING = { duration: durations.normal, dampingRatio: 0.7 };
 
 /**
  * A card that follows a drag. `ref.swipe(action)` plays the same exit.
- * `onSwipe(action)` runs once it has left. With `isLocked` it runs at once and the card stays.
+ * `onSwipe(action)` runs once it has left. If it resolves false, the card returns.
+ * With `isLocked`, `onSwipe` runs at once and the card stays.
  * `dragProgress` receives the distance from rest, from 0 to 1.
  */
 export function SwipeableCard({
@@ -56,6 +56,15 @@ export function SwipeableCard({
   const offset = useSharedValue(restOffset);
   const isLeavingRef = useRef(false);
 
+  const finishExit = useCallback(
+    async action => {
+      if (await onSwipe(action)) return;
+      isLeavingRef.current = false;
+      offset.set(withSpring(restOffset, RETURN_SPRING));
+    },
+    [offset, onSwipe, restOffset],
+  );
+
   const releaseCard = useCallback(
     action => {
       if (isLeavingRef.current) return;
@@ -68,11 +77,11 @@ export function SwipeableCard({
       const exitOffset = -PAGES.indexOf(action) * pageSize;
       offset.set(
         withTiming(exitOffset, EXIT_TIMING, () =>
-          scheduleOnRN(onSwipe, action),
+          scheduleOnRN(finishExit, action),
         ),
       );
     },
-    [isLocked, offset, onSwipe, pageSize, restOffset],
+    [finishExit, isLocked, offset, onSwipe, pageSize, restOffset],
   );
 
   useImperativeHandle(ref, () => ({ swipe: releaseCard }), [releaseCard]);
@@ -80,7 +89,7 @@ export function SwipeableCard({
   const configureGesture = useCallback(
     gesture => {
       gesture
-        .activeOffsetX([-spacing.sm, spacing.sm])
+        .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
         .onEnd((event, isCompleted) => {
           'worklet';
           // Holding the offset cancels the carousel's own snap, which has no distance threshold.

@@ -21,9 +21,11 @@ import {
   useSwipeQueueStore,
 } from '../store/useSwipeQueueStore';
 
-function swipeCard(card, action) {
-  if (card.profile) swipeMember(card.profile.id, action);
-  else useDeckStore.getState().dismissAd();
+/** An ad has no `userId`, and either direction dismisses it. */
+async function swipeCard(userId, action) {
+  if (userId) return swipeMember(userId, action);
+  useDeckStore.getState().dismissAd();
+  return true;
 }
 
 export function DiscoverScreen({ navigation }) {

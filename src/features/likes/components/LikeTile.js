@@ -2,47 +2,50 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components/common';
-import {
-  createStyles,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../constants/theme';
+import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
 import { formatDistance, joinDetails } from '../../../i18n/format';
 import { resolveMediaUrl } from '../../../services/api/client';
 import { useServices } from '../../../services/ServicesContext';
-import { TILE_ASPECT_RATIO } from './TileGrid';
+import {
+  MAX_CAPTION_FONT_SCALE,
+  PhotoCaption,
+} from '../../discover/components/PhotoCaption';
+
+const PHOTO_ASPECT_RATIO = 3 / 4;
+const CAPTION_PROPS = {
+  color: 'onMedia',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
+};
 
 export function LikeTile({ profile, onOpen, onSwipe }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gradients } = useTheme();
-  const { CachedImage, Gradient } = useServices();
+  const { CachedImage } = useServices();
   const { firstName: name, age, photos, distanceKm, sharedInterests } = profile;
 
   return (
     <View style={styles.tile}>
-      {photos.length > 0 && (
-        <CachedImage
-          uri={resolveMediaUrl(photos[0].url)}
-          resizeMode="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <Touchable onPress={onOpen} style={styles.profile}>
-        <Gradient colors={gradients.photoScrim} style={styles.summary}>
-          <Text variant="item" color="onMedia" numberOfLines={2}>
-            {t('discover.nameAndAge', { name, age })}
+      <Touchable onPress={onOpen} style={styles.photo}>
+        {photos.length > 0 && (
+          <CachedImage
+            uri={resolveMediaUrl(photos[0].url)}
+            resizeMode="cover"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <PhotoCaption fadeHeight={spacing.lg} style={styles.caption}>
+          <Text variant="item" {...CAPTION_PROPS}>
+            {t('profile.nameAndAge', { name, age })}
           </Text>
-          <Text variant="caption" color="onMedia" numberOfLines={2}>
+          <Text variant="caption" {...CAPTION_PROPS}>
             {joinDetails([
               distanceKm !== null && formatDistance(distanceKm),
               sharedInterests.length > 0 &&
                 t('likes.sharedCount', { count: sharedInterests.length }),
             ])}
           </Text>
-        </Gradient>
+        </PhotoCaption>
       </Touchable>
       <View style={styles.actions}>
         <Touchable
@@ -50,7 +53,7 @@ export function LikeTile({ profile, onOpen, onSwipe }) {
           onPress={() => onSwipe('pass')}
           style={styles.action}
         >
-          <Icon name="close" color="onMedia" />
+          <Icon name="close" color="pass" />
         </Touchable>
         <Touchable
           aria-label={t('likes.likeBack', { name })}
@@ -64,28 +67,24 @@ export function LikeTile({ profile, onOpen, onSwipe }) {
   );
 }
 
-const useStyles = createStyles(({ colors, gradients }) => ({
-  tile: {
-    aspectRatio: TILE_ASPECT_RATIO,
+const useStyles = createStyles(({ colors }) => ({
+  tile: { gap: spacing.sm, marginBottom: spacing.sm },
+  photo: {
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    justifyContent: 'flex-end',
     borderRadius: radius.lg,
     overflow: 'hidden',
     backgroundColor: colors.fillStrong,
   },
-  profile: { flex: 1, justifyContent: 'flex-end' },
-  summary: { paddingTop: spacing.xl, paddingHorizontal: spacing.ms },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    backgroundColor: gradients.photoScrim.at(-1),
-  },
+  caption: { paddingHorizontal: spacing.ms, paddingBottom: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
   action: {
     flex: 1,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
-    backgroundColor: colors.mediaChip,
+    backgroundColor: colors.fill,
   },
   likeAction: { backgroundColor: colors.primary },
 }));

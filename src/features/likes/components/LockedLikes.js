@@ -62,20 +62,15 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flex: 1,
     justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingBottom: spacing.md,
+
     borderRadius: radius.lg,
     overflow: 'hidden',
   },
-  image: {
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-    height: undefined,
-    bottom: 0,
-  },
+  image: { position: 'absolute', top: 0, width: '100%', height: '100%' },
   bar: {
-    marginStart: spacing.md,
+    start: spacing.md,
+    bottom: spacing.md,
+    marginTop: spacing.sm,
     borderRadius: radius.full,
     backgroundColor: colors.onMedia,
   },

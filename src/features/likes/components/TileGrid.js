@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStyles, spacing } from '../../../constants/theme';
 
-export const TILE_ASPECT_RATIO = 0.69;
+const TILE_ASPECT_RATIO = 0.69;
 export const TILE_MARGIN = spacing.ms / 2;
 
 /** Lays out a few tiles in two columns. */

@@ -112,6 +112,7 @@ const useStyles = createStyles(({ colors }) => ({
   benefit: {
     flexGrow: 1,
     flexBasis: '40%',
+    alignItems: 'flex-start',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.ms,
