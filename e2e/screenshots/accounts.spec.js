@@ -10,6 +10,7 @@ import {
   getDemoMember,
   MAIN_VARIANTS,
   pickDateTime,
+  setKeyboardOpen,
   setOffline,
   setPermission,
   stallRequests,
@@ -172,6 +173,7 @@ test('rejected verification', async ({ browser, openApp }) => {
     }
   }
   await expect(getButton(page, 'Contact support')).toBeVisible();
+  await expect(page.getByText(/the same person/)).toBeVisible();
   await captureScreen(page, 'verification/rejected-finally');
 });
 
@@ -185,8 +187,10 @@ test('profile', async ({ openApp }) => {
   await getButton(page, 'Photo 3').click();
   await captureScreen(page, 'profile/edit-photo-menu');
   await getButton(page, 'Cancel').click();
+  await setKeyboardOpen(page, true);
   await page.getByRole('textbox', { name: 'About you' }).click();
-  await captureScreen(page, 'profile/edit-bio', KEYBOARD);
+  await captureScreen(page, 'profile/edit-bio.keyboard');
+  await setKeyboardOpen(page, false);
   await getButton(page, 'Change interests').click();
   await captureScreen(page, 'profile/edit-interests');
   await getButton(page, 'Done').click();
@@ -201,11 +205,10 @@ test('profile in review, paused and offline', async ({ openApp }) => {
   );
   await page.getByRole('tab', { name: 'Profile' }).click();
   await captureScreen(page, 'profile/in-review-paused');
+  await setOffline(page, true);
+  await captureScreen(page, 'profile/offline');
   await page.getByRole('button', { name: 'Location' }).click();
   await captureScreen(page, 'profile/location');
   await page.getByLabel('Search for a city').fill('Atlantis');
   await captureScreen(page, 'profile/location-empty');
-  await getButton(page, 'Back').click();
-  await setOffline(page, true);
-  await captureScreen(page, 'profile/offline');
 });

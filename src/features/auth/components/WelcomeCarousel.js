@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import {
   createStyles,
   radius,
-  sizes,
   spacing,
   useTheme,
 } from '../../../constants/theme';
@@ -15,11 +15,44 @@ const SIDE_SCALE = 0.8;
 const SIDE_TILT_DEGREES = 7;
 // A neighbour's offset in card widths, which tucks it behind the middle card.
 const SIDE_OFFSET_RATIO = 0.76;
+const STICKER_SIZE_RATIO = 0.26;
 const MAX_Z_INDEX = 100;
+
+function Slide({ slide, relativeProgress, width, height }) {
+  const styles = useStyles();
+  const stickerSize = width * STICKER_SIZE_RATIO;
+  const sticker = {
+    position: 'absolute',
+    width: stickerSize,
+    height: stickerSize,
+  };
+  const overhang = -stickerSize / 2;
+  // Only the middle card shows its stickers.
+  const stickersStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - 2 * Math.abs(relativeProgress.get())),
+  }));
+
+  return (
+    <View style={styles.slide}>
+      <View style={[styles.card, { width, height }]}>
+        <Image source={slide.portrait} style={styles.portrait} />
+        <Animated.View style={[StyleSheet.absoluteFill, stickersStyle]}>
+          <Image
+            source={slide.stickers[0]}
+            style={[sticker, { top: spacing.sm, start: overhang }]}
+          />
+          <Image
+            source={slide.stickers[1]}
+            style={[sticker, { bottom: 0, end: overhang }]}
+          />
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
 
 /** Portrait cards in a fan. Decorative: the text below says the same. */
 export function WelcomeCarousel({ ref, slides, width, height, onChange }) {
-  const styles = useStyles();
   // The carousel reports logical progress, and transforms are not mirrored.
   const direction = useTheme().isRtl ? -1 : 1;
   const cardHeight = height - 2 * spacing.md;
@@ -56,22 +89,13 @@ export function WelcomeCarousel({ ref, slides, width, height, onChange }) {
         }
         onSnapToItem={onChange}
         style={{ width, height }}
-        renderItem={({ item }) => (
-          <View style={styles.slide}>
-            <View
-              style={[styles.card, { width: cardWidth, height: cardHeight }]}
-            >
-              <Image source={item.portrait} style={styles.portrait} />
-              <Image
-                source={item.stickers[0]}
-                style={[styles.sticker, styles.top]}
-              />
-              <Image
-                source={item.stickers[1]}
-                style={[styles.sticker, styles.bottom]}
-              />
-            </View>
-          </View>
+        renderItem={({ item, relativeProgress }) => (
+          <Slide
+            slide={item}
+            relativeProgress={relativeProgress}
+            width={cardWidth}
+            height={cardHeight}
+          />
         )}
       />
     </View>
@@ -87,7 +111,4 @@ const useStyles = createStyles(({ shadows }) => ({
   },
   card: { ...shadows.raised, borderRadius: radius.lg },
   portrait: { width: '100%', height: '100%', borderRadius: radius.lg },
-  sticker: { position: 'absolute', width: sizes.artSm, height: sizes.artSm },
-  top: { top: spacing.sm, start: -spacing.lg },
-  bottom: { bottom: -spacing.xs, end: -spacing.lg },
 }));

@@ -33,20 +33,20 @@ const SLIDES = [
   },
 ];
 // The text, the buttons and the system bars need about this much of the window.
-const RESERVED_HEIGHT = 490;
-const MIN_CAROUSEL_HEIGHT = 150;
+const RESERVED_HEIGHT = 484;
+const MIN_CAROUSEL_HEIGHT = 140;
 const MAX_CAROUSEL_HEIGHT = 400;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const carouselRef = useRef(null);
   const [slideIndex, setSlideIndex] = useState(0);
   const slideKey = SLIDES[slideIndex].key;
   const carouselHeight = Math.min(
     MAX_CAROUSEL_HEIGHT,
-    Math.max(MIN_CAROUSEL_HEIGHT, height - RESERVED_HEIGHT),
+    Math.max(MIN_CAROUSEL_HEIGHT, height - RESERVED_HEIGHT * fontScale),
   );
 
   return (
@@ -108,7 +108,7 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
   introduction: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { OptionRow } from '../../../components/common';
-import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { createStyles, radius, sizes } from '../../../constants/theme';
 
 export function ChoiceCard({ selected, ...props }) {
   const styles = useStyles();
@@ -14,7 +14,6 @@ export function ChoiceCard({ selected, ...props }) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    paddingVertical: spacing.ms,
     borderRadius: radius.md,
     borderWidth: sizes.border,
     borderColor: colors.outline,

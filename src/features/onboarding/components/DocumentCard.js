@@ -59,7 +59,7 @@ export function DocumentCard({ kind, isSubmitting }) {
         )}
         <View style={styles.texts}>
           <View style={styles.title}>
-            <Text role="heading" variant="item" style={styles.titleText}>
+            <Text variant="item" style={styles.titleText}>
               {t(`verification.documents.${kind}.title`)}
             </Text>
             {document && !document.error && (

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   link: {
     alignItems: 'center',

@@ -14,8 +14,9 @@ import { spacing } from '../../../constants/theme';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { BirthDateField } from '../../profile/components/BirthDateField';
 import { PhotoEditor } from '../../profile/components/PhotoEditor';
-import { Section } from '../../profile/components/Section';
+import { FormSection } from '../../profile/components/Section';
 import { useProfileForm } from '../../profile/hooks/useProfileForm';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import {
   DOCUMENT_KINDS,
   useVerificationStore,
@@ -23,8 +24,8 @@ import {
 import { DocumentCard } from './DocumentCard';
 import { SettingsButton } from './SettingsButton';
 
-const BIRTH_DATE_REASONS = ['age_mismatch', 'not_eligible'];
-const PHOTO_REASONS = ['face_mismatch', 'photos_unsuitable'];
+const BIRTH_DATE_REASONS = ['birth_date_mismatch', 'not_eligible'];
+const PHOTO_REASONS = ['identity_mismatch', 'photos_unsuitable'];
 
 /** After a rejection, the form also holds the part of the profile that caused it. */
 export function VerificationForm({ onBack }) {
@@ -45,6 +46,7 @@ export function VerificationForm({ onBack }) {
     Boolean(form.formState.errors.birthDate) ||
     BIRTH_DATE_REASONS.includes(reason);
   const hasDocuments = DOCUMENT_KINDS.every(kind => documents[kind]);
+  useAndroidBack(onBack);
 
   return (
     <FormScreen
@@ -82,9 +84,9 @@ export function VerificationForm({ onBack }) {
     >
       {showsBirthDate && <BirthDateField control={form.control} />}
       {showsPhotos && (
-        <Section title={t('profile.photos.title')}>
+        <FormSection title={t('profile.photos.title')}>
           <PhotoEditor />
-        </Section>
+        </FormSection>
       )}
       {DOCUMENT_KINDS.map(kind => (
         <DocumentCard key={kind} kind={kind} isSubmitting={isSaving} />

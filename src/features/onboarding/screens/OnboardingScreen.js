@@ -6,6 +6,7 @@ import { ProgressBar, ScreenHeader, Text } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { SettingsButton } from '../components/SettingsButton';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { findUnsavedStepIndex, STEPS } from '../steps';
 
 const LAST_STEP_INDEX = STEPS.length - 1;
@@ -50,6 +51,8 @@ export function OnboardingScreen({ navigation, route }) {
       navigation.replace('Onboarding', { stepIndex: stepIndex - 1 });
     }
   }
+
+  useAndroidBack(stepIndex > 0 ? openPreviousStep : null);
 
   const header = (
     <ScreenHeader

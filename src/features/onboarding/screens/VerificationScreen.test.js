@@ -110,7 +110,7 @@ test('a rejection shows its reason and the attempts left', async () => {
 });
 
 test.each([
-  ['age_mismatch', 'Birth date'],
+  ['birth_date_mismatch', 'Birth date'],
   ['photos_unsuitable', 'Add a photo'],
 ])('after %s the form offers "%s"', async (reason, name) => {
   const { pressButtons } = await renderRejection(reason, 3);
@@ -121,7 +121,10 @@ test.each([
 });
 
 test('the last rejection offers support instead of another attempt', async () => {
-  const { pressButtons, services } = await renderRejection('face_mismatch', 0);
+  const { pressButtons, services } = await renderRejection(
+    'identity_mismatch',
+    0,
+  );
 
   await pressButtons('Contact support');
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { ART } from '../../../assets/art';
 import { Button, FormScreen } from '../../../components/common';
 import { BirthDateField } from '../../profile/components/BirthDateField';
+import { StepArt } from '../components/StepArt';
 import { useStepForm } from '../hooks/useStepForm';
 
 export function BirthDateStep({ header, onDone }) {
@@ -21,6 +23,7 @@ export function BirthDateStep({ header, onDone }) {
       }
     >
       <BirthDateField control={control} />
+      <StepArt source={ART.calendar} />
     </FormScreen>
   );
 }

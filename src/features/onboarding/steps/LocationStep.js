@@ -21,13 +21,10 @@ export function LocationStep({ header, onDone }) {
 
   if (prefersCity || location.deviceError) {
     return (
-      <FormScreen
-        header={header}
-        title={t('profile.location.cityTitle')}
-        footer={<Button variant="secondary" {...deviceButtonProps} />}
-      >
+      <FormScreen header={header} title={t('profile.location.cityTitle')}>
         <LocationErrorBanner error={location.deviceError} />
         <CitySearch onSelect={location.selectCity} />
+        <Button variant="text" {...deviceButtonProps} />
       </FormScreen>
     );
   }

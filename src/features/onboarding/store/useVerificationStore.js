@@ -39,7 +39,11 @@ export const useVerificationStore = createMemberStore((set, get) => {
       updateDocument(kind, { mediaId: media.id, progress: 1 });
       return media.id;
     } catch (error) {
-      updateDocument(kind, { error, progress: 0 });
+      // Only a refusal of the photo itself belongs on its card.
+      updateDocument(kind, {
+        error: error.isRetryable ? null : error,
+        progress: 0,
+      });
       throw error;
     }
   }

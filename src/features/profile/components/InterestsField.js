@@ -12,7 +12,7 @@ import { getFieldErrorMessage } from '../../../utils/errors';
 import { INTEREST_RANGE } from '../profileSchema';
 import { InterestChips } from './InterestChips';
 import { InterestPicker } from './InterestPicker';
-import { Section } from './Section';
+import { FormSection } from './Section';
 
 /** The chosen interests, with the full list in a sheet. */
 export function InterestsField({ control }) {
@@ -23,7 +23,7 @@ export function InterestsField({ control }) {
   const closeSheet = () => setIsSheetVisible(false);
 
   return (
-    <Section title={t('profile.fields.interests')}>
+    <FormSection title={t('profile.fields.interests')}>
       <InterestChips interests={field.value} variant="tint" />
       {!isSheetVisible && <ErrorText>{error}</ErrorText>}
       <Button
@@ -59,6 +59,6 @@ export function InterestsField({ control }) {
       >
         <InterestPicker value={field.value} onChange={field.onChange} />
       </BottomSheet>
-    </Section>
+    </FormSection>
   );
 }

@@ -124,7 +124,13 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.ms,
     backgroundColor: colors.mediaScrim,
   },
-  progress: { alignSelf: 'stretch' },
+  progress: {
+    position: 'absolute',
+    bottom: spacing.ms,
+    start: spacing.ms,
+    end: spacing.ms,
+    backgroundColor: colors.mediaChip,
+  },
   empty: {
     alignItems: 'center',
     justifyContent: 'center',

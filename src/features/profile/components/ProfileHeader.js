@@ -15,28 +15,30 @@ import { useServices } from '../../../services/ServicesContext';
 import { ProfileName } from './ProfileName';
 
 const COVER_HEIGHT = 116;
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
+
+function useCoverColors() {
+  const { colors, gradients, isDark } = useTheme();
+  // The status bar is light in the dark palette, and needs a dark cover behind it.
+  return isDark
+    ? [colors.premiumTint, colors.primaryTintStrong]
+    : gradients.lilac;
+}
+
+/** Continues the cover behind the status bar, where nothing scrolls. */
+export function StatusBarCover() {
+  const [backgroundColor] = useCoverColors();
+  return <View style={{ height: useSafeAreaInsets().top, backgroundColor }} />;
+}
 
 export function ProfileHeader({ user, onOpenSettings }) {
   const { t } = useTranslation();
   const { Gradient } = useServices();
-  const { colors, gradients, isDark } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const coverColors = useCoverColors();
   const styles = useStyles();
-  // The status bar is light in the dark palette, and needs a dark cover behind it.
-  const coverColors = isDark
-    ? [colors.premiumTint, colors.primaryTintStrong]
-    : gradients.lilac;
 
   return (
     <View>
-      <Gradient
-        colors={coverColors}
-        start={GRADIENT_START}
-        end={GRADIENT_END}
-        style={[styles.cover, { height: top + COVER_HEIGHT, paddingTop: top }]}
-      >
+      <Gradient colors={coverColors} style={styles.cover}>
         <IconButton
           variant="surface"
           icon="cog-outline"
@@ -71,7 +73,11 @@ export function ProfileHeader({ user, onOpenSettings }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cover: { alignItems: 'flex-end', paddingHorizontal: spacing.md },
+  cover: {
+    height: COVER_HEIGHT,
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.md,
+  },
   settings: { marginTop: spacing.sm },
   identity: {
     alignItems: 'center',

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../../components/common';
 import rules from '../../../constants/rules.json';
 import { VIBE_ICONS } from '../vibes';
-import { Section } from './Section';
+import { FormSection } from './Section';
 
 export function VibeField({ control }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'vibe' });
   return (
-    <Section title={t('profile.fields.vibe')}>
+    <FormSection title={t('profile.fields.vibe')}>
       <ChipGroup role="radiogroup" aria-label={t('profile.fields.vibe')}>
         {rules.vibes.map(vibe => (
           <Chip
@@ -23,6 +23,6 @@ export function VibeField({ control }) {
           />
         ))}
       </ChipGroup>
-    </Section>
+    </FormSection>
   );
 }

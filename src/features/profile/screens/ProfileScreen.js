@@ -15,7 +15,7 @@ import { useCurrentUser, useSessionStore } from '../../../store/sessionStore';
 import { useUpcomingPlanCount } from '../../plans/hooks/useUpcomingPlanCount';
 import { PremiumBanner } from '../../subscription/components/PremiumBanner';
 import { PhotoStrip } from '../components/PhotoStrip';
-import { ProfileHeader } from '../components/ProfileHeader';
+import { ProfileHeader, StatusBarCover } from '../components/ProfileHeader';
 
 export function ProfileScreen({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -27,6 +27,7 @@ export function ProfileScreen({ navigation }) {
 
   return (
     <Screen grouped edges={[]}>
+      <StatusBarCover />
       <ScrollView>
         <ProfileHeader user={user} onOpenSettings={createOpener('Settings')} />
         <View style={styles.content}>
