@@ -39,6 +39,8 @@ def update_preferences(*, user: User, changes: Mapping[str, bool]) -> Notificati
 @transaction.atomic
 def register_device(*, session: SessionToken, token: str, platform: str) -> None:
     """Bind `token` to `session`, replacing the session's earlier token and the token's owner."""
+    # The lock orders two simultaneous registrations of one device.
+    SessionToken.objects.select_for_update(no_key=True).filter(id=session.id).first()
     DeviceToken.objects.filter(session=session).exclude(token=token).delete()
     DeviceToken.objects.update_or_create(
         token=token, defaults={"session": session, "user_id": session.user_id, "platform": platform}

@@ -1,3 +1,9 @@
+"""Creates chats and changes their members.
+
+Plans and matches call these inside their own transactions, where a savepoint would only add two
+round trips.
+"""
+
 from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
@@ -17,13 +23,11 @@ def publish_channel_update(user_ids: Iterable[UUID], channel_id: UUID) -> None:
     publish_event(user_ids, "channel_update", {"channel_id": channel_id})
 
 
+@transaction.atomic(savepoint=False)
 def create_channel(channel: Channel, users: list[User]) -> Channel:
-    with transaction.atomic():
-        channel.save()
-        ChannelMember.objects.bulk_create(
-            ChannelMember(channel=channel, user=user) for user in users
-        )
-        publish_channel_update([user.id for user in users], channel.id)
+    channel.save()
+    ChannelMember.objects.bulk_create(ChannelMember(channel=channel, user=user) for user in users)
+    publish_channel_update([user.id for user in users], channel.id)
     return channel
 
 
@@ -52,7 +56,7 @@ def create_group_channel(
     return create_channel(channel, [host])
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def update_group_channel(
     *,
     channel_id: UUID,
@@ -62,7 +66,6 @@ def update_group_channel(
     starts_at: datetime | None,
     read_only_at: datetime | None,
 ) -> None:
-    audience = get_audience(channel_id, lock=True)
     Channel.objects.filter(id=channel_id).update(
         host_id=host_id,
         title=title,
@@ -70,10 +73,11 @@ def update_group_channel(
         starts_at=starts_at,
         read_only_at=read_only_at,
     )
-    publish_channel_update(audience.member_ids, channel_id)
+    memberships = get_active_memberships().filter(channel_id=channel_id)
+    publish_channel_update(memberships.values_list("user_id", flat=True), channel_id)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def add_channel_member(*, channel_id: UUID, user: User) -> None:
     """Give `user` the whole history, with nothing unread. Does nothing for a member."""
     audience = get_audience(channel_id, lock=True)
@@ -103,14 +107,14 @@ def end_memberships(audience: Audience, user_ids: list[UUID]) -> None:
     publish_channel_update(set(audience.member_ids) - set(user_ids), channel.id)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def remove_channel_member(*, channel_id: UUID, user_id: UUID) -> None:
     audience = get_audience(channel_id, lock=True)
     if user_id in audience.member_ids:
         end_memberships(audience, [user_id])
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def close_direct_channel(*, channel_id: UUID) -> None:
     """End the access of both members. The messages stay, so that either can report them."""
     audience = get_audience(channel_id, lock=True)
@@ -131,7 +135,7 @@ def reset_histories(memberships: QuerySet[ChannelMember]) -> None:
     memberships.update(history_version=F("history_version") + 1)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def reset_shared_histories(*, user_id: UUID, other_user_id: UUID) -> None:
     """Call after a block or unblock, which changes the old messages that the two may see."""
     for viewer_id, author_id in [(user_id, other_user_id), (other_user_id, user_id)]:

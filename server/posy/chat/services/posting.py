@@ -118,7 +118,7 @@ def post_plan_card(*, channel_id: UUID, sender: User, plan_id: UUID) -> None:
     create_message(channel_id, sender, uuid4(), MessageKind.PLAN, {"plan_id": plan_id})
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def post_system_message(
     *, channel_id: UUID, key: str, params: Mapping[str, str], subject: User | None = None
 ) -> None:
