@@ -7,7 +7,7 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
-from dev.routes.identity import get_key_set
+from posy.accounts.tests.identity_tokens import CLIENT_ID, KEY_SET
 
 
 class ProviderHandler(BaseHTTPRequestHandler):
@@ -15,7 +15,7 @@ class ProviderHandler(BaseHTTPRequestHandler):
 
     def do_GET(self):
         if self.path == "/keys":
-            self.send_json(get_key_set())
+            self.send_json(KEY_SET)
         else:
             self.send_error(503)
 
@@ -37,6 +37,7 @@ def provider_server(settings):
     server.apple_key = ec.generate_private_key(ec.SECP256R1())
     settings.APPLE_AUTH_URL = f"http://127.0.0.1:{server.server_port}"
     settings.APPLE_JWKS_URL = settings.GOOGLE_JWKS_URL = f"{settings.APPLE_AUTH_URL}/keys"
+    settings.APPLE_CLIENT_IDS = settings.GOOGLE_CLIENT_IDS = [CLIENT_ID]
     settings.APPLE_TEAM_ID = "TEAM"
     settings.APPLE_KEY_ID = "KEY"
     settings.APPLE_PRIVATE_KEY = server.apple_key.private_bytes(

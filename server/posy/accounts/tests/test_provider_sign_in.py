@@ -2,26 +2,19 @@ import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
-from dev.routes.identity import KEY_ID, build_claims, sign_claims
 from posy.accounts.models import User
 from posy.accounts.services import ban_identity
 from posy.accounts.tests.factories import UserFactory
+from posy.accounts.tests.identity_tokens import KEY_ID, NONCE, build_claims, sign_claims
 from posy.accounts.user_data import delete_user_data
 
 pytestmark = pytest.mark.usefixtures("provider_server")
 for_each_provider = pytest.mark.parametrize("provider", ["apple", "google"])
 
-NONCE = "raw-nonce"
-
 
 @pytest.fixture
 def client(api_client):
     return api_client()
-
-
-def build_test_claims(provider, **overrides):
-    claims = build_claims(provider, email="ana@example.com", nonce=NONCE) | overrides
-    return {name: value for name, value in claims.items() if value is not None}
 
 
 def post_token(client, provider, identity_token):
@@ -30,7 +23,7 @@ def post_token(client, provider, identity_token):
 
 
 def sign_in(client, provider, **overrides):
-    return post_token(client, provider, sign_claims(build_test_claims(provider, **overrides)))
+    return post_token(client, provider, sign_claims(build_claims(provider, **overrides)))
 
 
 @for_each_provider
@@ -59,7 +52,7 @@ def test_token_with_an_invalid_claim_is_refused(client, provider, overrides):
 
 @for_each_provider
 def test_unsigned_token_is_refused(client, provider):
-    token = jwt.encode(build_test_claims(provider), None, "none", headers={"kid": KEY_ID})
+    token = jwt.encode(build_claims(provider), None, "none", headers={"kid": KEY_ID})
 
     assert post_token(client, provider, token).json()["code"] == "invalid_identity_token"
 
@@ -67,8 +60,8 @@ def test_unsigned_token_is_refused(client, provider):
 @for_each_provider
 @pytest.mark.parametrize("key_id", [KEY_ID, "unknown"])
 def test_token_signed_with_another_key_is_refused(client, provider, key_id):
-    other_key = jwt.Key.load(rsa.generate_private_key(65537, key_size=2048), "RS256")
-    token = jwt.encode(build_test_claims(provider), other_key, headers={"kid": key_id})
+    other_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+    token = sign_claims(build_claims(provider), other_key, key_id)
 
     assert post_token(client, provider, token).json()["code"] == "invalid_identity_token"
 
@@ -138,7 +131,7 @@ def test_apple_code_is_exchanged_with_a_signed_client_secret(
         jwt.Key.load(provider_server.apple_key.public_key(), "ES256"),
         audience="https://appleid.apple.com",
     )
-    assert (form["code"], secret["iss"], secret["sub"]) == ("apple-code", "TEAM", "app.posy.dev")
+    assert (form["code"], secret["iss"], secret["sub"]) == ("apple-code", "TEAM", "app.posy.test")
 
 
 def test_deletion_revokes_the_apple_token(
