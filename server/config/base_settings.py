@@ -110,7 +110,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["posy.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["posy.common.permissions.CanBrowse"],
     "DEFAULT_PARSER_CLASSES": ["posy.common.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["posy.common.camel_case.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "posy.common.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "posy.common.errors.handle_exception",
     "NUM_PROXIES": env.int("NUM_PROXIES", default=0),
