@@ -9,6 +9,7 @@ import { createStyles, spacing } from '../../../constants/theme';
 import { formatDateTime } from '../../../i18n/format';
 import { resolveMediaUrl } from '../../../services/api/client';
 import { useServices } from '../../../services/ServicesContext';
+import { useRegisterModal } from '../../../store/modalStore';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { getSenderName } from '../model/messageText';
 import { ZoomView } from './ZoomView';
@@ -21,6 +22,7 @@ export function PhotoViewer({ message, visible, onClose }) {
   const { CachedImage } = useServices();
   const user = useCurrentUser();
   const { url } = message.photo;
+  useRegisterModal(visible);
 
   return (
     <Modal

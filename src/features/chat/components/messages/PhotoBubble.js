@@ -60,7 +60,7 @@ export function PhotoBubble({ message, label, bubbleStyle }) {
         />
       )}
       {uploadProgress !== undefined && (
-        <View style={[StyleSheet.absoluteFill, styles.upload]}>
+        <View style={styles.upload}>
           <ProgressBar
             progress={uploadProgress}
             label={t('chat.photo.uploading')}
@@ -81,8 +81,11 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.md,
   },
   upload: {
-    justifyContent: 'center',
-    padding: spacing.xl,
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    padding: spacing.ms,
     backgroundColor: colors.mediaScrim,
   },
 }));
