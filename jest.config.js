@@ -11,8 +11,7 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const SHARED_CONFIG = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
@@ -24,6 +23,18 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  projects: [
+    { ...SHARED_CONFIG, displayName: 'ios', preset: 'jest-expo' },
+    {
+      ...SHARED_CONFIG,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/src/releaseApp.test.js'],
+    },
   ],
   // A file's first render compiles React Native, which is slow on a cold cache.
   testTimeout: 60_000,

@@ -3,10 +3,6 @@ import { act, render } from '@testing-library/react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const VALUE = new Date(2027, 0, 16, 11, 0);
 
 function renderPicker(props) {

@@ -6,22 +6,19 @@ const BOTTOM_CENTER = { x: 0.5, y: 1 };
 const REDRAW_DURATION_MS = 1000;
 
 /** Android redraws a tracked pin continuously, so tracking stops once its images have loaded. */
-function useIsRedrawing(isSelected) {
-  const [drawnSelection, setDrawnSelection] = useState(null);
+function useIsRedrawing(view) {
+  const [drawnView, setDrawnView] = useState(null);
   useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setDrawnSelection(isSelected),
-      REDRAW_DURATION_MS,
-    );
+    const timeoutId = setTimeout(() => setDrawnView(view), REDRAW_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [isSelected]);
-  return drawnSelection !== isSelected;
+  }, [view]);
+  return drawnView !== view;
 }
 
 export function MapPin({ pin, ...markerProps }) {
   const { lat, lng, label, view, isSelected = false } = pin;
   const [height, setHeight] = useState(0);
-  const isRedrawing = useIsRedrawing(isSelected);
+  const isRedrawing = useIsRedrawing(view);
 
   return (
     <Marker

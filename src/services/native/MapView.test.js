@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { MapView } from './MapView';
@@ -19,6 +19,7 @@ function createMap(props) {
 }
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 test('reports the id of a pressed pin', () => {
   const onPinPress = jest.fn();
@@ -70,4 +71,14 @@ test('keeps the camera when it renders again with an equal centre', () => {
   screen.rerender(createMap());
 
   expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test('redraws a pin whose view has changed', () => {
+  jest.useFakeTimers();
+  render(createMap({ pins: [PIN] }));
+  act(() => jest.advanceTimersByTime(1000));
+
+  screen.rerender(createMap({ pins: [{ ...PIN, view: <Text>2</Text> }] }));
+
+  expect(screen.getByLabelText('Brunch')).toHaveProp('tracksViewChanges', true);
 });

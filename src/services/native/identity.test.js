@@ -86,12 +86,10 @@ describe('Apple on Android', () => {
 
 describe('Google', () => {
   test('returns the ID token', async () => {
-    jest
-      .spyOn(GoogleSignin, 'signIn')
-      .mockResolvedValue({
-        type: 'success',
-        data: { idToken: 'token', user: { givenName: 'Ana' } },
-      });
+    jest.spyOn(GoogleSignin, 'signIn').mockResolvedValue({
+      type: 'success',
+      data: { idToken: 'token', user: { givenName: 'Ana' } },
+    });
 
     expect(await createIdentity(CONFIG).signInWithGoogle()).toEqual({
       identityToken: 'token',

@@ -6,14 +6,11 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+import { roundCoordinate } from '../../utils/coordinates';
 import { DeviceError } from '../DeviceError';
 
 const POSITION_TIMEOUT_MS = 15_000;
 const MAX_POSITION_AGE_MS = 10 * 60_000;
-
-function roundCoordinate(degrees) {
-  return Math.round(degrees * 100) / 100;
-}
 
 /** expo-location has no timeout, and waits indefinitely where there is no signal. */
 function getCurrentPositionWithTimeout() {
@@ -33,8 +30,13 @@ function getCurrentPositionWithTimeout() {
 
 export const location = {
   getPermission: async () => (await getForegroundPermissionsAsync()).status,
-  requestPermission: async () =>
-    (await requestForegroundPermissionsAsync()).status,
+  async requestPermission() {
+    // On Android, each request pauses and resumes the activity, even when it shows no dialog.
+    const { granted } = await getForegroundPermissionsAsync();
+    return granted
+      ? 'granted'
+      : (await requestForegroundPermissionsAsync()).status;
+  },
   async getPosition() {
     const { granted } = await getForegroundPermissionsAsync();
     if (!granted) {

@@ -66,3 +66,9 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: View, animateToRegion };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
