@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
-from typing import NamedTuple
+from typing import NamedTuple, TypedDict
 from uuid import UUID
 
 from django.db.models import Exists, F, Func, IntegerField, OuterRef, Q, QuerySet
 from django.db.models.functions import Ceil
 from django.utils import timezone
+from django_stubs_ext import WithAnnotations
 
 from posy.accounts.catalog import encode_interests
 from posy.accounts.models import User
@@ -20,7 +21,10 @@ from posy.discovery.models import Swipe
 from posy.discovery.selectors import get_discoverable_users
 
 PAGE_SIZE = 20
-SAMPLE_SIZE = 1000
+# Small enough that PostgreSQL does not start parallel workers for it.
+SAMPLE_SIZE = 200
+# A shared count that two sampled members reach very likely fills a page in a large city.
+LIKELY_SAMPLE_INDEX = 1
 RECENT_VERIFICATION_PERIOD = timedelta(days=30)
 
 
@@ -36,6 +40,14 @@ class DiscoverFilters:
     @property
     def has_premium_filter(self) -> bool:
         return bool(self.interests or self.vibes or self.verified_recently)
+
+
+class RankAnnotations(TypedDict):
+    shared_count: int
+    distance_m: float
+
+
+Candidates = QuerySet[WithAnnotations[User, RankAnnotations]]
 
 
 class Rank(NamedTuple):
@@ -76,8 +88,8 @@ def apply_profile_filters(
     return users
 
 
-def get_candidates(viewer: User, filters: DiscoverFilters) -> QuerySet[User]:
-    """Return everyone in `viewer`'s stack, annotated with `shared_count` and `distance_m`."""
+def get_candidates(viewer: User, filters: DiscoverFilters) -> Candidates:
+    """Return everyone in `viewer`'s stack."""
     if viewer.lat is None or viewer.lng is None:
         raise ApiError("location_required", "The member has no location.", status=409)
     return (
@@ -94,7 +106,7 @@ def get_candidates(viewer: User, filters: DiscoverFilters) -> QuerySet[User]:
     )
 
 
-def filter_ranked_after(candidates: QuerySet[User], rank: Rank) -> QuerySet[User]:
+def filter_ranked_after(candidates: Candidates, rank: Rank) -> Candidates:
     return candidates.filter(
         Q(shared_count__lt=rank.shared_count)
         | Q(shared_count=rank.shared_count, distance_m__gt=rank.distance_m)
@@ -102,16 +114,31 @@ def filter_ranked_after(candidates: QuerySet[User], rank: Rank) -> QuerySet[User
     )
 
 
-def get_shared_count_bound(candidates: QuerySet[User], row_count: int) -> int:
-    """Return a `shared_count` that at least `row_count` candidates reach, or 0.
-
-    Nobody below the bound can be among the first `row_count`, so the order stays exact while
-    PostgreSQL skips the distance, the exclusions and the sort for most of the radius.
-    """
-    # Ordering by the index's first column keeps the sample on the index-only scan.
-    sample = candidates.order_by("lat").values_list("shared_count", flat=True)[:SAMPLE_SIZE]
+def estimate_min_shared_counts(candidates: Candidates, row_count: int) -> list[int]:
+    """Return the minimum shared counts to try. The last is certain to admit the first rows."""
+    # Unordered, so that the scan stops as soon as the sample is full.
+    sample = candidates.values_list("shared_count", flat=True)[:SAMPLE_SIZE]
     shared_counts: list[int] = sorted(sample, reverse=True)
-    return shared_counts[row_count - 1] if len(shared_counts) >= row_count else 0
+    certain_count = shared_counts[row_count - 1] if len(shared_counts) >= row_count else 0
+    if len(shared_counts) < SAMPLE_SIZE:
+        return [certain_count]
+    return sorted({shared_counts[LIKELY_SAMPLE_INDEX], certain_count}, reverse=True)
+
+
+def get_top_ranks(candidates: Candidates, row_count: int) -> list[Rank]:
+    """Return the first `row_count` ranks.
+
+    If that many candidates reach a minimum shared count, nobody below it can be among them. The
+    order is thus exact, while PostgreSQL skips the distance and the sort for most of the radius.
+    """
+    ranked_rows = candidates.order_by("-shared_count", "distance_m", "id").values_list(
+        *Rank._fields
+    )
+    for min_shared_count in estimate_min_shared_counts(candidates, row_count):
+        rows = list(ranked_rows.filter(shared_count__gte=min_shared_count)[:row_count])
+        if len(rows) == row_count:
+            break
+    return [Rank(shared_count, int(distance_m), id_) for shared_count, distance_m, id_ in rows]
 
 
 def get_discover_page(
@@ -125,14 +152,8 @@ def get_discover_page(
         candidates = filter_ranked_after(candidates, cursor)
 
     # The extra row shows whether another page exists.
-    row_count = PAGE_SIZE + 1
-    rows = (
-        candidates.filter(shared_count__gte=get_shared_count_bound(candidates, row_count))
-        .order_by("-shared_count", "distance_m", "id")
-        .values_list("shared_count", "distance_m", "id")[:row_count]
-    )
-    ranks = [Rank(shared_count, int(distance_m), id_) for shared_count, distance_m, id_ in rows]
+    ranks = get_top_ranks(candidates, PAGE_SIZE + 1)
     page_ranks = ranks[:PAGE_SIZE]
     users_by_id = User.objects.in_bulk([rank.id for rank in page_ranks])
-    next_cursor = page_ranks[-1] if len(ranks) == row_count else None
+    next_cursor = page_ranks[-1] if len(ranks) > PAGE_SIZE else None
     return [users_by_id[rank.id] for rank in page_ranks], next_cursor
