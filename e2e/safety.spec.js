@@ -33,7 +33,7 @@ test('acceptance 9: after a block, neither sees the other in Discover, Chats or 
     params: { channelId: match.channelId },
   });
 
-  await clickButton(anaPage, 'More options');
+  await clickButton(anaPage, 'Chat options');
   await clickButton(anaPage, 'Block Bea');
   await clickButton(anaPage, 'Block');
 

@@ -60,7 +60,7 @@ export const test = base.extend({
   ],
 
   /**
-   * `openApp(member, {route, params, language, beforeLoad})` launches the app,
+   * `openApp(member, options)` launches the app,
    * signed out when `member` is null, and returns its page. The first call uses
    * the test's `page`; each later one is another phone.
    */
@@ -68,24 +68,31 @@ export const test = base.extend({
     const pages = [];
     const consoleProblems = [];
 
-    await use(async (member, { route, params, language, beforeLoad } = {}) => {
-      const page = pages.length === 0 ? firstPage : await browser.newPage();
-      pages.push(page);
-      collectConsoleProblems(page, consoleProblems);
-      await page.addInitScript(disableHotReload, PREVIEW_URL);
-      await beforeLoad?.(page);
-      const query = new URLSearchParams({
-        apiUrl: API_URL,
-        ...(member && { token: member.token }),
-        ...(language && { language }),
-      });
-      await page.goto(`${PREVIEW_URL}/app.html?${query}`);
-      await waitForApp(page);
-      if (route) {
-        await navigateTo(page, route, params);
-      }
-      return page;
-    });
+    await use(
+      async (
+        member,
+        { route, params, language, beforeLoad, allowConsoleErrors } = {},
+      ) => {
+        const page = pages.length === 0 ? firstPage : await browser.newPage();
+        pages.push(page);
+        if (!allowConsoleErrors) {
+          collectConsoleProblems(page, consoleProblems);
+        }
+        await page.addInitScript(disableHotReload, PREVIEW_URL);
+        await beforeLoad?.(page);
+        const query = new URLSearchParams({
+          apiUrl: API_URL,
+          ...(member && { token: member.token }),
+          ...(language && { language }),
+        });
+        await page.goto(`${PREVIEW_URL}/app.html?${query}`);
+        await waitForApp(page);
+        if (route) {
+          await navigateTo(page, route, params);
+        }
+        return page;
+      },
+    );
 
     const problems = [...consoleProblems];
     await Promise.all(pages.slice(1).map(page => page.close()));

@@ -10,26 +10,31 @@ const INITIAL_STATE = {
   error: null,
   isLoading: true,
   isRefreshing: false,
+  isRevalidating: false,
 };
 
 /**
  * Runs `load` when the screen gains focus, when `load` changes and on
- * reconnection, and keeps the state of the latest run.
+ * reconnection, and keeps the state of the latest run. `isRevalidating` marks
+ * an automatic run that repeats a successful one.
  */
 export function useLoader(load) {
   const [state, setState] = useState(INITIAL_STATE);
   const latestRunId = useRef(0);
+  const lastSuccessfulLoad = useRef(null);
 
   const run = useCallback(
-    async ({ isRefreshing }) => {
+    async ({ isRefreshing = false, isRevalidating = false } = {}) => {
       const runId = ++latestRunId.current;
       const finish = result => {
         if (runId === latestRunId.current) {
+          lastSuccessfulLoad.current = 'data' in result ? load : null;
           setState(current => ({
             ...current,
             ...result,
             isLoading: false,
             isRefreshing: false,
+            isRevalidating: false,
           }));
         }
       };
@@ -38,6 +43,7 @@ export function useLoader(load) {
         error: null,
         isLoading: true,
         isRefreshing,
+        isRevalidating,
       }));
       try {
         finish({ data: await load() });
@@ -50,14 +56,16 @@ export function useLoader(load) {
     },
     [load],
   );
-  const reload = useCallback(() => run({ isRefreshing: false }), [run]);
+  const reload = useCallback(() => run(), [run]);
   const refresh = useCallback(() => run({ isRefreshing: true }), [run]);
 
   useFocusEffect(
     useCallback(() => {
-      reload();
-      return onReconnect(reload);
-    }, [reload]),
+      const revalidate = () =>
+        run({ isRevalidating: lastSuccessfulLoad.current === load });
+      revalidate();
+      return onReconnect(revalidate);
+    }, [load, run]),
   );
 
   return { ...state, reload, refresh };

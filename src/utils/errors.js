@@ -5,7 +5,9 @@ export function isCancellation(error) {
 }
 
 export function getErrorMessage(error) {
-  return i18n.t([`errors.${error?.code}`, 'errors.unknown']);
+  const fallbackKey =
+    error?.status >= 500 ? 'errors.server_error' : 'errors.unknown';
+  return i18n.t([`errors.${error?.code}`, fallbackKey]);
 }
 
 /** Copies `error.fields` into a react-hook-form; returns whether there were any. */

@@ -19,6 +19,7 @@ const HANDLE_WIDTH = 40;
 /**
  * `onClose` asks the parent to clear `visible`. `onClosed` runs once the sheet
  * has left the screen: iOS cannot present another modal before that.
+ * `onBack` handles Android's back button and VoiceOver's escape gesture.
  */
 export function BottomSheet({
   visible,
@@ -30,6 +31,7 @@ export function BottomSheet({
   footer,
   scrollable = true,
   dismissible = true,
+  onBack = dismissible ? onClose : undefined,
   children,
 }) {
   const styles = useStyles();
@@ -111,7 +113,7 @@ export function BottomSheet({
         animationType: isMotionReduced ? 'none' : 'fade',
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
-        onRequestClose: () => dismissible && onClose(),
+        onRequestClose: () => onBack?.(),
         onDismiss: handleClosed,
       }}
       // Android draws edge to edge, so its window does not resize for the keyboard either.
@@ -121,7 +123,7 @@ export function BottomSheet({
       }}
     >
       <View
-        onAccessibilityEscape={dismissible ? onClose : undefined}
+        onAccessibilityEscape={onBack}
         style={[styles.body, { paddingBottom: insets.bottom + spacing.ms }]}
       >
         {Boolean(title) && (

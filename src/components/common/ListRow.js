@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, opacity, sizes, spacing } from '../../constants/theme';
 import { Icon } from './Icon';
@@ -7,13 +7,19 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `trailing` replaces the chevron; pass null for none. */
+const MIN_TITLE_WIDTH = 110;
+
+/**
+ * `trailing` replaces the chevron; pass null for none. `accessory` is a button
+ * or badge that moves below the title when the text is too large to share a line.
+ */
 export function ListRow({
   title,
   subtitle,
   value,
   icon,
   leading,
+  accessory,
   onPress,
   trailing = onPress ? (
     <Icon name="chevron-right" color="textSecondary" />
@@ -25,6 +31,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, disabled: disabled || loading };
 
@@ -44,7 +51,15 @@ export function ListRow({
         leading
       )}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View
+          style={[
+            styles.titles,
+            accessory && {
+              flexGrow: 1,
+              flexBasis: MIN_TITLE_WIDTH * fontScale,
+            },
+          ]}
+        >
           <Text color={destructive ? 'danger' : 'text'} style={styles.title}>
             {title}
           </Text>
@@ -59,6 +74,7 @@ export function ListRow({
             {value}
           </Text>
         )}
+        {accessory}
       </View>
       {loading ? <Spinner /> : trailing}
     </Container>
@@ -82,6 +98,7 @@ const useStyles = createStyles(({ fonts }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xxs,
   },
   titles: { maxWidth: '100%' },
   title: fonts.semiBold,

@@ -19,7 +19,7 @@ export function ScreenState({
 }) {
   const { t } = useTranslation();
   const isOnline = useConnectivityStore(state => state.isOnline);
-  const { error, isLoading, reload } = request;
+  const { error, isLoading, isRevalidating, reload } = request;
   const retryAction = { label: t('common.retry'), onPress: () => reload() };
 
   if (hasContent) {
@@ -39,7 +39,7 @@ export function ScreenState({
       </View>
     );
   }
-  if (isLoading) {
+  if (isLoading && !isRevalidating) {
     return (
       <View
         accessible

@@ -42,6 +42,21 @@ test('shows the empty state when nothing was loaded', async () => {
   expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
 });
 
+test('keeps the empty state during an automatic reload', async () => {
+  const load = jest
+    .fn()
+    .mockResolvedValueOnce([])
+    .mockReturnValue(new Promise(() => {}));
+  await renderComponent(<ItemList load={load} />);
+  await screen.findByText('Nothing yet');
+
+  setOnline(false);
+  setOnline(true);
+
+  expect(load).toHaveBeenCalledTimes(2);
+  expect(screen.getByText('Nothing yet')).toBeOnTheScreen();
+});
+
 test('loads again on retry', async () => {
   const { user } = await renderComponent(
     <ItemList load={createLoadThatFailsOnce()} />,

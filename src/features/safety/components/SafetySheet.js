@@ -44,6 +44,8 @@ export function SafetySheet({
   const startStep = step =>
     updateFlow({ step, target: { user, messageId, planId } });
 
+  const showReasons = () => updateFlow({ step: 'reason' });
+
   const steps = {
     menu: () => (
       <MenuStep
@@ -71,7 +73,7 @@ export function SafetySheet({
         reason={flow.reason}
         note={flow.note}
         onChangeNote={note => updateFlow({ note })}
-        onBack={() => updateFlow({ step: 'reason' })}
+        onBack={showReasons}
         onSent={() => updateFlow({ step: 'sent', note: '' })}
       />
     ),
@@ -98,6 +100,7 @@ export function SafetySheet({
       onClosed={handleClosed}
       label={t('common.more')}
       dismissible={flow.note === ''}
+      onBack={flow.step === 'note' ? showReasons : onClose}
     >
       {steps[flow.step]()}
     </BottomSheet>

@@ -36,7 +36,7 @@ function SharedPlanRow({ plan }) {
         <ListRow
           icon="calendar-star-outline"
           title={plan.title}
-          trailing={
+          accessory={
             hasLeft ? (
               <Badge
                 tone="neutral"

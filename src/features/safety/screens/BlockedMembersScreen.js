@@ -34,7 +34,7 @@ function BlockRow({ block: { user, createdAt }, onUnblock }) {
       }
       title={name}
       subtitle={t('safety.blocked.since', { date: formatDate(createdAt) })}
-      trailing={
+      accessory={
         <Button
           variant="secondary"
           size="small"
