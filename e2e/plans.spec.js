@@ -163,6 +163,39 @@ test('the first member on the waitlist takes a seat that opens', async ({
   await expect(getVisibleText(page, SPOT_TEXT)).toBeVisible();
 });
 
+test('a cancellation from the menu reaches a member live', async ({
+  openApp,
+}) => {
+  const [host, member] = await createPlanMembers(['Clara', 'Noor']);
+  const plan = await createPlan(host, { members: [member] });
+  const hostPage = await openApp(host, toDetailRoute(plan));
+  const memberPage = await openApp(member, toDetailRoute(plan));
+
+  await getButton(hostPage, 'More options').click();
+  await hostPage.getByRole('button', { name: 'Cancel Plan' }).click();
+  await getButton(
+    hostPage.getByRole('dialog', { name: 'Cancel this Plan?' }),
+    'Cancel Plan',
+  ).click();
+
+  await expect(getVisibleText(memberPage, 'Cancelled')).toBeVisible();
+});
+
+test('blocking the host from the menu takes her Plan away', async ({
+  openApp,
+}) => {
+  const [host, member] = await createPlanMembers(['Clara', 'Noor']);
+  const plan = await createPlan(host, { members: [member] });
+  const page = await openApp(member, toDetailRoute(plan));
+
+  await getButton(page, 'More options').click();
+  await page.getByRole('button', { name: 'Block Clara' }).click();
+  await getButton(page, 'Block').click();
+
+  await expect(getVisibleText(page, "This Plan isn't available")).toBeVisible();
+  await expect.poll(() => getReminderTimes(page)).toEqual([]);
+});
+
 test('reminders follow an edit and a cancellation', async ({ openApp }) => {
   const [host, member] = await createPlanMembers(['Clara', 'Noor']);
   const plan = await createPlan(host, { members: [member] });

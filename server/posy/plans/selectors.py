@@ -65,18 +65,27 @@ def get_plan_detail(*, plan_id: UUID, user: User) -> PlanDetail:
 
 
 def get_nearby_plans(*, user: User, vibe_mode: bool, radius_km: int) -> QuerySet[Plan]:
-    """Return the joinable Plans within `radius_km`, annotated with `distance`."""
+    """Return the joinable Plans within `radius_km`, annotated with `distance`.
+
+    Pass each page through `load_listed_rosters`, which hides those of invisible hosts.
+    """
     if user.lat is None or user.lng is None:
         raise ApiError("location_required", f"user_id={user.id} has no location.", status=409)
     plans = (
         Plan.objects.filter(vibe_mode=vibe_mode, cancelled_at=None)
-        .filter(build_bounding_box(user.lat, user.lng, radius_km), _is_user_visible("host", user))
+        .filter(build_bounding_box(user.lat, user.lng, radius_km))
         .annotate(distance=build_distance_km(user.lat, user.lng))
         .filter(distance__lte=radius_km)
     )
     if not vibe_mode:
         plans = plans.filter(starts_at__gt=timezone.now())
     return plans
+
+
+def load_listed_rosters(*, plans: list[Plan], user: User, member_limit: int) -> list[Roster]:
+    # Checking hosts before paging would look up one member per Plan in the whole radius.
+    rosters = load_rosters(plans, user, member_limit=member_limit)
+    return [roster for roster in rosters if roster.host is not None]
 
 
 def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
@@ -98,9 +107,9 @@ def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
 
 def get_join_requests(*, plan_id: UUID, host: User) -> QuerySet[PlanMember]:
     plan = get_plan_for_host(plan_id=plan_id, host=host)
-    return plan.memberships.filter(
-        _is_user_visible("user", host), status=MemberStatus.REQUESTED
-    ).select_related("user")
+    visible_requester = filter_visible_users(User.objects.filter(id=OuterRef("user")), host)
+    requests = plan.memberships.filter(Exists(visible_requester), status=MemberStatus.REQUESTED)
+    return requests.select_related("user")
 
 
 def get_people_met(*, plan_id: UUID, user: User) -> QuerySet[User]:
@@ -158,10 +167,6 @@ def _load_readable_roster(plan: Plan, user: User) -> Roster:
     if roster.host is None and roster.my_status not in ACTIVE_STATUSES:
         raise NotFoundError(f"plan_id={plan.id} does not exist.")
     return roster
-
-
-def _is_user_visible(field_name: str, viewer: User) -> Exists:
-    return Exists(filter_visible_users(User.objects.filter(id=OuterRef(field_name)), viewer))
 
 
 def _is_closed() -> Q:

@@ -1,7 +1,6 @@
 from typing import cast
 from uuid import UUID
 
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import BasePermission
 from rest_framework.response import Response
@@ -13,8 +12,7 @@ from posy.common.requests import MemberRequest
 from posy.common.validation import get_query_params, parse_input
 from posy.plans import selectors, services
 from posy.plans.filters import PlanFilter
-from posy.plans.models import Plan
-from posy.plans.rosters import load_rosters
+from posy.plans.rosters import Roster, load_rosters
 from posy.plans.serializers import (
     JoinRequestSerializer,
     MyPlansQuerySerializer,
@@ -35,14 +33,8 @@ def render_plan(request: MemberRequest, plan_id: UUID, status: int = 200) -> Res
     return Response(PlanDetailSerializer(detail.roster, context={"detail": detail}).data, status)
 
 
-def render_plan_page(
-    request: MemberRequest, plans: QuerySet[Plan], ordering: tuple[str, ...]
-) -> Response:
-    rows, cursor = paginate(request, plans, ordering=ordering, page_size=PLAN_PAGE_SIZE)
-    serializer = PlanSerializer(
-        load_rosters(rows, request.user, member_limit=CARD_AVATAR_COUNT), many=True
-    )
-    return Response({"results": serializer.data, "next": cursor})
+def render_plan_page(rosters: list[Roster], cursor: str | None) -> Response:
+    return Response({"results": PlanSerializer(rosters, many=True).data, "next": cursor})
 
 
 class PlanView(APIView):
@@ -59,13 +51,19 @@ class PlanListView(PlanView):
         responses=get_page_serializer(PlanSerializer),
     )
     def get(self, request: MemberRequest) -> Response:
-        """List upcoming meetups by start time, or Vibe groups by distance."""
+        """List meetups by start, or Vibe groups by distance. A page may be short or empty."""
         query = parse_input(PlanQuerySerializer, get_query_params(request))
         plans = selectors.get_nearby_plans(
             user=request.user, vibe_mode=query["vibe_mode"], radius_km=query["radius_km"]
         )
         ordering = ("distance", "id") if query["vibe_mode"] else ("starts_at", "id")
-        return render_plan_page(request, PlanFilter(query, plans).qs, ordering)
+        rows, cursor = paginate(
+            request, PlanFilter(query, plans).qs, ordering=ordering, page_size=PLAN_PAGE_SIZE
+        )
+        rosters = selectors.load_listed_rosters(
+            plans=rows, user=request.user, member_limit=CARD_AVATAR_COUNT
+        )
+        return render_plan_page(rosters, cursor)
 
     @extend_schema(
         operation_id="createPlan",
@@ -94,8 +92,10 @@ class MyPlansView(PlanView):
     def get(self, request: MemberRequest) -> Response:
         tab = parse_input(MyPlansQuerySerializer, get_query_params(request))["tab"]
         ordering = ("-sort_time" if tab == selectors.MyPlansTab.PAST else "sort_time", "id")
+        plans = selectors.get_my_plans(user=request.user, tab=tab)
+        rows, cursor = paginate(request, plans, ordering=ordering, page_size=PLAN_PAGE_SIZE)
         return render_plan_page(
-            request, selectors.get_my_plans(user=request.user, tab=tab), ordering
+            load_rosters(rows, request.user, member_limit=CARD_AVATAR_COUNT), cursor
         )
 
 

@@ -118,7 +118,7 @@ def remove_member(*, host: User, plan_id: UUID, user_id: UUID) -> None:
 
 def _get_or_build_membership(plan: Plan, user: User) -> PlanMember:
     """Return the stored membership, or an unsaved one without a status."""
-    return plan.memberships.filter(user=user).first() or PlanMember(plan=plan, user=user)
+    return user.plan_memberships.filter(plan=plan).first() or PlanMember(plan=plan, user=user)
 
 
 def _get_guest_membership(plan: Plan, user_id: UUID) -> PlanMember:

@@ -52,14 +52,15 @@ def end_membership(plan: Plan, membership: PlanMember, status: MemberStatus) -> 
 
 def promote_waitlist(plan: Plan) -> None:
     """Pass one waitlisted member per free seat to the join flow, longest waiting first."""
-    if plan.is_joining_closed:
+    if plan.is_joining_closed or not plan.free_seat_count:
+        return
+    waitlist = plan.memberships.filter(status=MemberStatus.WAITLISTED).order_by("updated_at", "id")
+    if not waitlist:
         return
     # A promoted member whose request is undecided already accounts for one free seat.
     undecided_count = plan.memberships.filter(is_from_waitlist=True).count()
     offer_count = plan.free_seat_count - undecided_count
-    waitlist = plan.memberships.filter(status=MemberStatus.WAITLISTED).select_related("user")
-
-    for membership in waitlist.order_by("updated_at", "id"):
+    for membership in waitlist:
         if offer_count <= 0:
             break
         if not can_attend_plan(plan=plan, user=membership.user):

@@ -3,7 +3,7 @@ import { getViewerState, hasStarted } from './planState';
 
 const TONES = {
   cancelled: 'danger',
-  hosting: 'premium',
+  hosting: 'success',
   going: 'success',
   requested: 'warning',
   waitlisted: 'warning',

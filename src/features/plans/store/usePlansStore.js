@@ -23,10 +23,14 @@ function beginOperation(key) {
   return () => latestOperations.get(key) === operation;
 }
 
-function fetchPage(query, cursor) {
-  return query.tab
+async function fetchPage(query, cursor) {
+  const page = await (query.tab
     ? plansApi.fetchMyPlans({ tab: query.tab, cursor })
-    : plansApi.fetchNearbyPlans({ ...toQueryParams(query), cursor });
+    : plansApi.fetchNearbyPlans({ ...toQueryParams(query), cursor }));
+  // The server drops the Plans of blocked hosts after paging, which can empty a page.
+  return page.results.length === 0 && page.next
+    ? fetchPage(query, page.next)
+    : page;
 }
 
 export const usePlansStore = createPersistedStore(

@@ -74,6 +74,17 @@ test('the next page adds each Plan once', async () => {
   expect(getNearbyPlans().map(({ id }) => id)).toEqual(['plan-1', 'plan-2']);
 });
 
+test('an empty page is skipped', async () => {
+  mockApi({
+    'GET /plans': ({ query }) =>
+      query.cursor ? buildPage([buildPlan()]) : buildPage([], 'cursor-2'),
+  });
+
+  await getStore().loadList(DEFAULT_FILTERS);
+
+  expect(getNearbyPlans()).toHaveLength(1);
+});
+
 test('a Plan that is no longer available leaves the list', async () => {
   mockApi({
     'GET /plans': buildPage([buildPlan()]),
