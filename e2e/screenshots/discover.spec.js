@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   captureScreen,
   createMember,
@@ -18,6 +20,7 @@ import {
   pressSwipeButton,
   setUsedQuota,
 } from '../support/discover';
+import { SCREENSHOT_DIRECTORY } from '../support/environment';
 
 const variants = MAIN_VARIANTS;
 const getButton = (page, name) =>
@@ -33,11 +36,6 @@ test('discover: stack, filters and full profile', async ({ openApp }) => {
   await expect(getButton(page, 'Next photo')).toBeVisible();
   await captureScreen(page, 'discover/stack', { variants });
 
-  await dragCard(page, 0.27);
-  await page.screenshot({ path: 'build/screenshots/discover/dragging.png' });
-  await page.mouse.move(195, 300, { steps: 12 });
-  await page.mouse.up();
-
   await getButton(page, 'Filters').click();
   await captureScreen(page, 'discover/filters-free', { variants });
   await getButton(page, 'Show people').click();
@@ -47,6 +45,26 @@ test('discover: stack, filters and full profile', async ({ openApp }) => {
   await captureScreen(page, 'discover/profile', { variants });
   await getButton(page, 'More options').click();
   await captureScreen(page, 'discover/profile-menu');
+});
+
+test('discover: a card in mid-drag', async ({ openApp }) => {
+  const page = await openApp(await getDemoMember('Amara'), {
+    beforeLoad: newPage =>
+      newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
+  await expect(getButton(page, 'Next photo')).toBeVisible();
+  for (const [name, widthRatio] of [
+    ['like', 0.28],
+    ['pass', -0.28],
+  ]) {
+    await dragCard(page, widthRatio);
+    await page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `discover/dragging-${name}.png`),
+    });
+    // Back to the centre, so that the demo member makes no swipe.
+    await page.mouse.move(195, 300, { steps: 12 });
+    await page.mouse.up();
+  }
 });
 
 test('discover: premium filters and Liked You', async ({ openApp }) => {
@@ -99,7 +117,10 @@ test('discover: match and relationships', async ({ openApp }) => {
 
 test('discover: ad and offline', async ({ openApp }) => {
   const page = await openApp(
-    await createMember({ lat: 38.73, isPaused: true }),
+    await createMember({
+      interests: ['tea', 'diy', 'history'],
+      isPaused: true,
+    }),
   );
   await expect(getButton(page, 'Resume')).toBeVisible();
   await captureScreen(page, 'discover/paused');
@@ -119,7 +140,13 @@ test('discover: ad and offline', async ({ openApp }) => {
 });
 
 test('discover: empty stack with nearby Plans', async ({ openApp }) => {
-  const page = await openApp(await createMember({ lat: 38.6, lng: -9.1 }));
+  const page = await openApp(
+    await createMember({
+      lat: 38.6,
+      lng: -9.1,
+      interests: ['tea', 'diy', 'history'],
+    }),
+  );
   await getButton(page, 'Filters').click();
   const slider = await page
     .getByRole('slider', { name: 'Distance' })
@@ -150,8 +177,8 @@ for (const [state, interceptRequests] of [
     const page = await openApp(await getDemoMember('Amara'), {
       beforeLoad: newPage =>
         Promise.all(
-          ['/discover', '/likes', '/subscription'].map(path =>
-            interceptRequests(newPage, path),
+          ['/discover', '/likes', '/subscription'].map(apiPath =>
+            interceptRequests(newPage, apiPath),
           ),
         ),
     });

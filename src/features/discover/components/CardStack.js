@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -33,7 +33,8 @@ function StackLayer({
     action => onSwipe(userId, action),
     [onSwipe, userId],
   );
-  const isCompact = size.height < COMPACT_CARD_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = size.height / fontScale < COMPACT_CARD_HEIGHT;
 
   // The next card grows into place while the top card leaves.
   const animatedStyle = useAnimatedStyle(() => {

@@ -21,7 +21,8 @@ import { MatchPhotos } from './MatchPhotos';
 
 const MAX_INTEREST_COUNT = 3;
 
-function MatchDialog({ match, onHidden }) {
+// One modal shows each waiting match in turn, because iOS drops a modal that opens as another closes.
+function MatchDialog() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -29,9 +30,15 @@ function MatchDialog({ match, onHidden }) {
   const { Gradient, haptics } = useServices();
   const { photos } = useCurrentUser();
   const [isVisible, setIsVisible] = useState(true);
-  const { user, channelId } = match;
+  const { matches, removeMatch, clearMatches } = useMatchStore();
+  const [{ user, channelId }] = matches;
   const title = t('discover.match.title', { name: user.firstName });
   const closeModal = () => setIsVisible(false);
+
+  function dismissMatch() {
+    if (matches.length > 1) removeMatch(user.id);
+    else closeModal();
+  }
 
   function openChat() {
     navigate('Chat', { channelId });
@@ -49,9 +56,9 @@ function MatchDialog({ match, onHidden }) {
       hasBackdrop={false}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackButtonPress={closeModal}
+      onBackButtonPress={dismissMatch}
       onModalWillShow={haptics.playSuccess}
-      onModalHide={onHidden}
+      onModalHide={clearMatches}
       style={styles.modal}
     >
       <Gradient
@@ -63,6 +70,7 @@ function MatchDialog({ match, onHidden }) {
       >
         <ScrollView contentContainerStyle={styles.content}>
           <MatchPhotos
+            key={user.id}
             ownPhotoUrl={photos[0]?.url}
             otherPhotoUrl={user.photos[0]?.url}
           />
@@ -76,7 +84,9 @@ function MatchDialog({ match, onHidden }) {
             {title}
           </Text>
           <Text color="textSecondary" align="center">
-            {t('discover.match.message')}
+            {user.sharedInterests.length > 0
+              ? t('discover.match.sharedInterests')
+              : t('discover.match.message')}
           </Text>
           <ChipGroup style={styles.interests}>
             {user.sharedInterests.slice(0, MAX_INTEREST_COUNT).map(interest => (
@@ -95,7 +105,7 @@ function MatchDialog({ match, onHidden }) {
           <Button
             label={t('discover.match.dismiss')}
             variant="secondary"
-            onPress={closeModal}
+            onPress={dismissMatch}
           />
         </View>
       </Gradient>
@@ -104,18 +114,8 @@ function MatchDialog({ match, onHidden }) {
 }
 
 export function MatchModal() {
-  const match = useMatchStore(state => state.matches[0]);
-  const removeMatch = useMatchStore(state => state.removeMatch);
-  const hasModalLock = useModalLock(Boolean(match));
-  if (!hasModalLock) return null;
-
-  return (
-    <MatchDialog
-      key={match.user.id}
-      match={match}
-      onHidden={() => removeMatch(match.user.id)}
-    />
-  );
+  const hasMatch = useMatchStore(state => state.matches.length > 0);
+  return useModalLock(hasMatch) ? <MatchDialog /> : null;
 }
 
 const useStyles = createStyles(() => ({
@@ -125,10 +125,11 @@ const useStyles = createStyles(() => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
-  title: { marginTop: spacing.lg },
-  interests: { justifyContent: 'center', marginTop: spacing.sm },
+  title: { marginTop: spacing.md },
+  interests: { justifyContent: 'center' },
   actions: {
     gap: spacing.ms,
     paddingHorizontal: spacing.lg,

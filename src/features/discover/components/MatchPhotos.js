@@ -13,7 +13,6 @@ import {
   createStyles,
   durations,
   radius,
-  sizes,
   useTheme,
 } from '../../../constants/theme';
 import { resolveMediaUrl } from '../../../services/api/client';
@@ -25,6 +24,7 @@ const FRAME_WIDTH_RATIO = 0.8;
 /** What the title, the interests and the buttons need below the photos. */
 const RESERVED_HEIGHT = 380;
 const MIN_FRAME_WIDTH = 160;
+const WAVE_ICON_RATIO = 0.12;
 const ENTRY_SPRING = { duration: 2 * durations.normal, dampingRatio: 0.6 };
 
 /** Reanimated skips the spring when the system asks for reduced motion. */
@@ -92,7 +92,11 @@ export function MatchPhotos({ ownPhotoUrl, otherPhotoUrl }) {
         {renderPhoto(ownPhotoUrl)}
       </SpringIn>
       <SpringIn order={2} style={styles.wave}>
-        <Icon name="hand-wave" size={sizes.iconLg} color="primary" />
+        <Icon
+          name="hand-wave"
+          size={frameWidth * WAVE_ICON_RATIO}
+          color="primary"
+        />
       </SpringIn>
       <SpringIn order={3} style={styles.confetti}>
         <Image source={ART.party} style={styles.confettiImage} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip, Icon, Text, VerifiedBadge } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
@@ -19,8 +19,6 @@ const CAPTION_PROPS = {
 export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const hasChips = !isCompact && fontScale <= MAX_CAPTION_FONT_SCALE;
   const { firstName, age, vibe, interests, sharedInterests, distanceKm } =
     profile;
   const shownInterests =
@@ -40,7 +38,7 @@ export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
             {formatDistance(distanceKm)}
           </Text>
         </View>
-        <PhotoCaption fadeHeight={isCompact ? spacing.lg : sizes.art}>
+        <PhotoCaption fadeHeight={isCompact ? spacing.xxl : sizes.art}>
           <TapTarget
             disabled={!isActive}
             onPress={() => onOpen(profile)}
@@ -68,7 +66,7 @@ export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
                   }),
               ])}
             </Text>
-            {hasChips && (
+            {!isCompact && (
               <View style={styles.chips}>
                 {shownInterests.slice(0, MAX_CHIP_COUNT).map(interest => (
                   <Chip

@@ -9,6 +9,10 @@ export const useMatchStore = createMemberStore((set, get) => ({
     set({ matches: [...get().matches, match] });
   },
 
+  clearMatches() {
+    set({ matches: [] });
+  },
+
   removeMatch(userId) {
     set({ matches: get().matches.filter(({ user }) => user.id !== userId) });
   },

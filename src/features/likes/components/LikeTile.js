@@ -34,7 +34,7 @@ export function LikeTile({ profile, onOpen, onSwipe }) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        <PhotoCaption fadeHeight={spacing.lg} style={styles.caption}>
+        <PhotoCaption fadeHeight={spacing.xxl} style={styles.caption}>
           <Text variant="item" {...CAPTION_PROPS}>
             {t('profile.nameAndAge', { name, age })}
           </Text>

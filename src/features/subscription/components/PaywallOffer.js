@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner, Button, Text } from '../../../components/common';
 import { createStyles, spacing } from '../../../constants/theme';
 import { formatPrice } from '../../../i18n/format';
-import { LegalLinks } from './LegalLinks';
+import { DocumentLinks } from '../../onboarding/components/DocumentLinks';
 import { ProductOption } from './ProductOption';
 
 export function PaywallOffer({ products, isTrialEligible, checkout }) {
@@ -63,7 +63,7 @@ export function PaywallOffer({ products, isTrialEligible, checkout }) {
             ? t('subscription.trialTerms', { count: trialDays, price })
             : t('subscription.renewalTerms', { price })}
         </Text>
-        <LegalLinks />
+        <DocumentLinks />
       </View>
     </View>
   );
