@@ -19,7 +19,7 @@ from posy.media.serializers import MediaFileSerializer, UploadSerializer
 from posy.media.services import create_media_file
 from posy.media.signing import is_signature_valid
 from posy.media.storage import get_downloadable_path
-from posy.media.voice import get_audio_content_type
+from posy.media.voice import detect_container_format
 
 
 class UploadView(APIView):
@@ -53,7 +53,8 @@ def download_media(request: HttpRequest, media_id: UUID, variant: str) -> HttpRe
     except FileNotFoundError as error:
         raise Http404 from error
 
-    content_type = get_audio_content_type(content) if variant == "audio" else "image/jpeg"
+    is_audio = variant == "audio"
+    content_type = f"audio/{detect_container_format(content)}" if is_audio else "image/jpeg"
     response = build_range_response(content, content_type, request.headers.get("Range", ""))
     patch_cache_control(response, private=True, immutable=True, max_age=expires - int(time.time()))
     return response

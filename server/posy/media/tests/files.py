@@ -1,13 +1,16 @@
 """Builds upload bodies for tests."""
 
-import struct
 import wave
 from io import BytesIO
 from typing import Any
 
+import av
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 from pillow_heif import register_heif_opener
+
+SAMPLE_RATE = 8000
+SILENT_SAMPLE = b"\x80"
 
 register_heif_opener()
 
@@ -27,22 +30,20 @@ def build_wav(seconds: float) -> bytes:
     with wave.open(output, "wb") as writer:
         writer.setnchannels(1)
         writer.setsampwidth(1)
-        writer.setframerate(8000)
-        writer.writeframes(bytes(round(8000 * seconds)))
+        writer.setframerate(SAMPLE_RATE)
+        writer.writeframes(SILENT_SAMPLE * round(SAMPLE_RATE * seconds))
     return output.getvalue()
 
 
-def build_mp4(seconds: float) -> bytes:
-    """Build the boxes that declare an audio track. The samples are not decodable."""
-
-    def build_box(box_type: bytes, payload: bytes) -> bytes:
-        return struct.pack(">I4s", len(payload) + 8, box_type) + payload
-
-    header = build_box(b"mdhd", bytes(12) + struct.pack(">II", 1000, round(seconds * 1000)))
-    handler = build_box(b"hdlr", bytes(8) + b"soun" + bytes(13))
-    track = build_box(b"trak", build_box(b"mdia", header + handler))
-    file_type = build_box(b"ftyp", b"M4A " + bytes(4))
-    return file_type + build_box(b"mdat", bytes(64)) + build_box(b"moov", track)
+def build_mp4(seconds: float, codec: str = "aac", **tags: str) -> bytes:
+    """Encode silence. An AAC track is padded to whole frames of 128 ms."""
+    output = BytesIO()
+    with av.open(BytesIO(build_wav(seconds))) as source, av.open(output, "w", "mp4") as container:
+        container.metadata.update(tags)
+        track = container.add_stream(codec, rate=SAMPLE_RATE, layout="mono")
+        for frame in [*source.decode(audio=0), None]:
+            container.mux(track.encode(frame))
+    return output.getvalue()
 
 
 def build_upload(content: bytes | None = None) -> SimpleUploadedFile:
