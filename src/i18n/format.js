@@ -89,7 +89,7 @@ export function formatShortDate(date) {
 }
 
 /** Sat */
-export function formatWeekday(date) {
+function formatWeekday(date) {
   return formatInstant(date, { weekday: 'short' });
 }
 

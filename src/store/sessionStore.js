@@ -15,7 +15,12 @@ export const useSessionStore = createPersistedStore(
     setUser: user => set({ user }),
 
     refreshUser: async () => {
+      const userBeforeRequest = get().user;
       const user = await fetchMe();
+      // A change that was saved during the request may be newer than this response.
+      if (get().user !== userBeforeRequest) {
+        return get().refreshUser();
+      }
       set({ user });
       return user;
     },
