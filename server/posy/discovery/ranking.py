@@ -21,8 +21,7 @@ from posy.discovery.models import Swipe
 from posy.discovery.selectors import get_discoverable_users
 
 PAGE_SIZE = 20
-# Small enough that PostgreSQL does not start parallel workers for it.
-SAMPLE_SIZE = 200
+SAMPLE_SIZE = 1000
 # A shared count that two sampled members reach very likely fills a page in a large city.
 LIKELY_SAMPLE_INDEX = 1
 RECENT_VERIFICATION_PERIOD = timedelta(days=30)
@@ -118,7 +117,8 @@ def estimate_min_shared_counts(candidates: Candidates, row_count: int) -> list[i
     """Return the minimum shared counts to try. The last is certain to admit the first rows."""
     # Unordered, so that the scan stops as soon as the sample is full.
     sample = candidates.values_list("shared_count", flat=True)[:SAMPLE_SIZE]
-    shared_counts: list[int] = sorted(sample, reverse=True)
+    # A cursor never starts parallel workers, which would take longer than the sample itself.
+    shared_counts: list[int] = sorted(sample.iterator(), reverse=True)
     certain_count = shared_counts[row_count - 1] if len(shared_counts) >= row_count else 0
     if len(shared_counts) < SAMPLE_SIZE:
         return [certain_count]
