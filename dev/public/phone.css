@@ -72,6 +72,15 @@ html.keyboard-open::after {
       0 0 / 100% 25%;
 }
 
+/* A phone mirrors the textAlign of a Text in a right-to-left layout. */
+html[dir='rtl'] div[style*='text-align: left'] {
+  text-align: right !important;
+}
+
+html[dir='rtl'] div[style*='text-align: right'] {
+  text-align: left !important;
+}
+
 /* The browser ignores maxFontSizeMultiplier, so headings and tabs repeat the app's caps here. */
 html.large-text
   :is(div[dir='auto'], input, textarea):not(

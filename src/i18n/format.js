@@ -6,7 +6,7 @@ import {
 } from 'date-fns';
 import { getLocales, uses24HourClock } from 'react-native-localize';
 
-import { i18n } from '.';
+import { i18n, isolateValue } from '.';
 
 const DAYS_PER_WEEK = 7;
 const RELATIVE_DAY_KEYS = {
@@ -167,5 +167,5 @@ export function formatList(items) {
 
 /** "a · b", without the empty parts. */
 export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).map(isolateValue).join(' · ');
 }

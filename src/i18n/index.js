@@ -5,7 +5,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'react-native-localize';
 
-import { DEFAULT_LANGUAGE, getLanguage } from './languages';
+import { isolateText } from './bidi';
+import { DEFAULT_LANGUAGE, getLanguage, isRtlLanguage } from './languages';
 
 const localeBackend = {
   type: 'backend',
@@ -22,6 +23,11 @@ export function getDeviceLanguage() {
 
 export const i18n = createInstance();
 
+/** Prepares a value, such as a member's name, to stand inside the interface's text. */
+export function isolateValue(value) {
+  return isolateText(String(value), isRtlLanguage(i18n.language));
+}
+
 i18n
   .use(localeBackend)
   .use(initReactI18next)
@@ -29,7 +35,7 @@ i18n
     lng: DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
     initAsync: false,
-    // React Native renders strings as text, never as markup.
-    interpolation: { escapeValue: false },
+    // React Native renders no markup, so a value needs no escaping but that of its direction.
+    interpolation: { escapeValue: true, escape: isolateValue },
     react: { useSuspense: false },
   });
