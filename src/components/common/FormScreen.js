@@ -6,7 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '../../constants/theme';
+import { sizes, spacing, useTheme } from '../../constants/theme';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
@@ -24,14 +24,27 @@ export function FormScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  // A divider marks each edge that cuts through the content.
+  const isOverflowing = contentHeight - viewportHeight > spacing.md;
+  const getDividerStyle = isVisible => ({
+    borderTopWidth: sizes.border,
+    borderTopColor: isVisible ? colors.divider : colors.transparent,
+  });
 
   return (
     <Screen grouped={grouped}>
       {header}
+      <View style={getDividerStyle(isScrolled)} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(width, height) => setContentHeight(height)}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[
           styles.content,
           styles.sidePadding,
@@ -56,6 +69,7 @@ export function FormScreen({
             style={[
               styles.footer,
               styles.sidePadding,
+              getDividerStyle(isOverflowing),
               {
                 backgroundColor: grouped
                   ? colors.groupedBackground
