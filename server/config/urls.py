@@ -1,7 +1,6 @@
 from django.urls import include, path
 
 urlpatterns = [
-    # First, because its /me view extends that of accounts with DELETE.
     path("", include("posy.moderation.urls")),
     path("", include("posy.common.urls")),
     path("", include("posy.media.urls")),

@@ -243,10 +243,19 @@ class Block(BaseModel):
 
 
 class BannedIdentity(BaseModel):
-    """A keyed hash of a banned member's email address or provider subject."""
+    """A keyed hash of an email address or provider subject that cannot create an account."""
 
-    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="banned_identities")
-    digest = models.CharField(max_length=64, unique=True)
+    user = models.ForeignKey(
+        User, on_delete=models.PROTECT, related_name="banned_identities", db_index=False
+    )
+    digest = models.CharField(max_length=64, db_index=True)
+    # Null without an end.
+    expires_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "digest"], name="one_digest_per_member")
+        ]
 
     def __str__(self) -> str:
         return str(self.id)

@@ -5,12 +5,16 @@ from celery import shared_task
 from django.utils import timezone
 
 from posy.accounts import apple_api
-from posy.accounts.models import EmailCode, ProviderIdentity
+from posy.accounts.models import BannedIdentity, EmailCode, ProviderIdentity
 
 BEAT_SCHEDULE = {
     "delete-expired-email-codes": {
         "task": "posy.accounts.tasks.delete_expired_email_codes",
         "schedule": timedelta(minutes=10),
+    },
+    "delete-expired-identity-bans": {
+        "task": "posy.accounts.tasks.delete_expired_identity_bans",
+        "schedule": timedelta(hours=6),
     },
 }
 
@@ -18,6 +22,11 @@ BEAT_SCHEDULE = {
 @shared_task
 def delete_expired_email_codes() -> None:
     EmailCode.objects.filter(expires_at__lte=timezone.now()).delete()
+
+
+@shared_task
+def delete_expired_identity_bans() -> None:
+    BannedIdentity.objects.filter(expires_at__lte=timezone.now()).delete()
 
 
 # An authorization code is valid for five minutes, so the retries end within that time.

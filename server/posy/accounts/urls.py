@@ -8,7 +8,7 @@ urlpatterns = [
     path("auth/apple", auth_views.AppleSignInView.as_view()),
     path("auth/google", auth_views.GoogleSignInView.as_view()),
     path("auth/logout", auth_views.LogOutView.as_view()),
-    path("me", views.MeView.as_view()),
+    # posy.moderation routes /me, because it adds DELETE to MeView.
     path("me/location", views.LocationView.as_view()),
     path("me/photos", views.PhotoListView.as_view()),
     path("me/photos/<uuid:photo_id>", views.PhotoView.as_view()),

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
@@ -5,6 +7,8 @@ from django.utils import timezone
 from posy.accounts.models import User
 from posy.common.models import BaseModel
 from posy.media.models import MediaFile
+
+DELETED_CONTENT_RETENTION = timedelta(days=14)
 
 
 class ChannelKind(models.TextChoices):
@@ -115,6 +119,21 @@ class Message(BaseModel):
                 name="message_review_queue",
             )
         ]
+
+
+class DeletedContent(BaseModel):
+    """What a message held when its sender deleted it. Kept for DELETED_CONTENT_RETENTION."""
+
+    message = models.OneToOneField(
+        Message, on_delete=models.CASCADE, related_name="deleted_content"
+    )
+    text = models.TextField(blank=True)
+    media_file = models.ForeignKey(
+        MediaFile, null=True, on_delete=models.SET_NULL, related_name="+"
+    )
+
+    class Meta:
+        indexes = [models.Index(fields=["created_at"], name="deleted_content_age")]
 
 
 class Reaction(BaseModel):

@@ -8,6 +8,7 @@ from posy.chat import services
 from posy.chat.models import (
     ChannelKind,
     ChannelMember,
+    DeletedContent,
     Message,
     MessageKind,
     PlaylistItem,
@@ -15,6 +16,7 @@ from posy.chat.models import (
     Vote,
 )
 from posy.chat.selectors import get_active_memberships
+from posy.chat.services.deleted_content import purge_contents
 from posy.media.services import delete_media_files
 
 
@@ -25,6 +27,11 @@ def export_user_data(*, user: User) -> dict[str, Any]:
         "messages": list(
             messages.order_by("created_at").values(
                 "id", "channel_id", "kind", "text", "content", "media_file_id", "created_at"
+            )
+        ),
+        "deleted_messages": list(
+            DeletedContent.objects.filter(message__sender=user).values(
+                "message_id", "text", "created_at"
             )
         ),
         "reactions": list(user.reactions.values("message_id", "emoji", "created_at")),
@@ -55,6 +62,7 @@ def delete_user_data(*, user: User) -> None:
         media_file=None, content={}, reply_to=None, has_reactions=False, removed_at=timezone.now()
     )
     delete_media_files(media_ids=[media_id for media_id in media_ids if media_id])
+    purge_contents(DeletedContent.objects.filter(message__sender=user))
     Message.objects.filter(sender=user).update(sender=None, needs_review=False)
     Reaction.objects.filter(user=user).delete()
     Vote.objects.filter(user=user).delete()

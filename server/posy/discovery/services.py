@@ -134,7 +134,7 @@ def close_match(match: Match, state: str) -> None:
         publish_event([match.user_b_id], "user_unavailable", {"user_id": match.user_a_id})
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def end_match(*, user_id: UUID, other_user_id: UUID, state: str) -> None:
     """End the pair's match and close its chat. Without an active match, nothing changes."""
     lock_pair(user_id, other_user_id)

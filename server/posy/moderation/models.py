@@ -32,7 +32,6 @@ class Report(BaseModel):
     note = models.TextField(blank=True)
     # The output of evidence.collect_evidence, or null after the retention period.
     evidence = models.JSONField(null=True)
-    evidence_files = models.ManyToManyField("media.MediaFile", related_name="+")
     status = models.CharField(max_length=16, choices=ReportStatus, default=ReportStatus.OPEN)
     reviewer = models.ForeignKey(
         settings.AUTH_USER_MODEL, models.PROTECT, null=True, blank=True, related_name="+"

@@ -15,13 +15,14 @@ from posy.moderation.models import Appeal, Report, ReportStatus, Sanction, Sanct
 FORMER_MATCH_REPORTING_PERIOD = timedelta(days=90)
 
 
-def get_target_for_user(*, user: User, target_id: UUID) -> User:
+def get_target_for_user(*, user: User, target_id: UUID, lock: bool = False) -> User:
     """Return a member whom `user` may block or report.
 
     Blocks and sanctions are ignored: a refusal would tell `user` that she is blocked.
     """
+    users = User.objects.select_for_update(no_key=True) if lock else User.objects.all()
     target = (
-        User.objects.filter(id=target_id, verified_at__isnull=False)
+        users.filter(id=target_id, verified_at__isnull=False)
         .exclude(id=user.id)
         .exclude(state=UserState.DELETED)
         .first()
@@ -71,6 +72,20 @@ def get_active_restrictions() -> QuerySet[Sanction]:
     return Sanction.objects.filter(
         Q(kind=SanctionKind.BAN) | Q(ends_at__gt=timezone.now()), lifted_at=None
     )
+
+
+def find_active_restriction(user: User) -> Sanction | None:
+    return get_active_restrictions().filter(user=user).first()
+
+
+def list_available_sanctions(member: User) -> list[SanctionKind]:
+    if member.state == UserState.BANNED:
+        return []
+    if member.state != UserState.DELETED:
+        return list(SanctionKind)
+    # Only a ban affects a deleted member, and only while her identity is still on record.
+    is_banned = get_active_restrictions().filter(user=member, kind=SanctionKind.BAN).exists()
+    return [SanctionKind.BAN] if member.banned_identities.exists() and not is_banned else []
 
 
 def find_current_appeal(user: User) -> Appeal | None:

@@ -1,12 +1,16 @@
 """Keyed hashes of banned identities, which outlive the deletion of the account."""
 
+from datetime import datetime
+
+from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
 from posy.accounts.models import BannedIdentity, User
 from posy.common.errors import ApiError
 
 
-def ban_identity(*, user: User) -> None:
+def ban_identity(*, user: User, expires_at: datetime | None = None) -> None:
+    """Ban her current sign-ins, and set `expires_at` on these and on those banned before."""
     digests = [
         compute_subject_digest(identity.provider, identity.subject)
         for identity in user.provider_identities.all()
@@ -16,6 +20,7 @@ def ban_identity(*, user: User) -> None:
     BannedIdentity.objects.bulk_create(
         [BannedIdentity(user=user, digest=digest) for digest in digests], ignore_conflicts=True
     )
+    user.banned_identities.update(expires_at=expires_at)
 
 
 def unban_identity(*, user: User) -> None:
@@ -23,8 +28,9 @@ def unban_identity(*, user: User) -> None:
 
 
 def check_not_banned(digest: str) -> None:
-    if BannedIdentity.objects.filter(digest=digest).exists():
-        raise ApiError("identity_banned", "The identity belongs to a banned member.", status=403)
+    bans = BannedIdentity.objects.filter(digest=digest).exclude(expires_at__lte=timezone.now())
+    if bans.exists():
+        raise ApiError("identity_banned", "The identity cannot create an account.", status=403)
 
 
 def compute_email_digest(email: str) -> str:

@@ -42,7 +42,9 @@ def request_email_code(
     )
     member_language = User.objects.filter(email=email).values_list("language", flat=True).first()
     try:
-        send_code_email(email=email, code=code, language=member_language or language)
+        send_code_email(
+            email=email, code=code, purpose=purpose, language=member_language or language
+        )
     except OSError as error:
         # The message of an SMTP error may hold the address, so only its type is logged.
         logger.error("Sending an email code failed: %s", type(error).__name__)

@@ -43,19 +43,12 @@ def submit_verification(*, user: User, selfie_id: UUID, id_document_id: UUID) ->
 
 @transaction.atomic
 def approve_verification(
-    *, verification: Verification, reviewer: Moderator, photo_ids: Iterable[UUID] | None = None
+    *, verification: Verification, reviewer: Moderator, photo_ids: Iterable[UUID]
 ) -> User:
-    """Verify the member, and approve `photo_ids`: the photos that `reviewer` saw.
-
-    Without `photo_ids`, the photos that existed at the submission are approved.
-    """
+    """Verify the member, and approve `photo_ids`: the photos that `reviewer` saw."""
     user = lock_user(verification.user_id)
     _record_decision(verification, reviewer, VerificationStatus.APPROVED)
-    if photo_ids is None:
-        reviewed_photos = user.photos.filter(created_at__lte=verification.created_at)
-    else:
-        reviewed_photos = user.photos.filter(id__in=photo_ids)
-    reviewed_photos.update(is_approved=True)
+    user.photos.filter(id__in=photo_ids).update(is_approved=True)
     update_public_photo_ids(user)
     user.verified_at = timezone.now()
     _end_review(user, UserState.VERIFIED)

@@ -26,8 +26,10 @@ def build_body(user):
     }
 
 
-def approve(verification, **kwargs):
-    return approve_verification(verification=verification, reviewer=ModeratorFactory(), **kwargs)
+def approve(verification, photo_ids=()):
+    return approve_verification(
+        verification=verification, reviewer=ModeratorFactory(), photo_ids=photo_ids
+    )
 
 
 def reject(verification):

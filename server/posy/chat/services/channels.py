@@ -130,16 +130,21 @@ def set_channel_muted(*, channel_id: UUID, user: User, is_muted: bool) -> None:
 
 def reset_histories(memberships: QuerySet[ChannelMember]) -> None:
     """Make the devices behind `memberships` discard their cached copy of each chat."""
-    for user_id, channel_id in memberships.values_list("user_id", "channel_id"):
+    rows = list(memberships.values_list("user_id", "channel_id"))
+    if rows:
+        memberships.update(history_version=F("history_version") + 1)
+    for user_id, channel_id in rows:
         publish_channel_update([user_id], channel_id)
-    memberships.update(history_version=F("history_version") + 1)
 
 
 @transaction.atomic(savepoint=False)
 def reset_shared_histories(*, user_id: UUID, other_user_id: UUID) -> None:
     """Call after a block or unblock, which changes the old messages that the two may see."""
-    for viewer_id, author_id in [(user_id, other_user_id), (other_user_id, user_id)]:
-        channel_ids = ChannelMember.objects.filter(user_id=author_id).values("channel_id")
-        reset_histories(
-            get_active_memberships().filter(user_id=viewer_id, channel_id__in=channel_ids)
+    shared_channel_ids = ChannelMember.objects.filter(
+        user_id=user_id, channel__members__user_id=other_user_id
+    ).values("channel_id")
+    reset_histories(
+        get_active_memberships().filter(
+            channel_id__in=shared_channel_ids, user_id__in=[user_id, other_user_id]
         )
+    )

@@ -9,6 +9,7 @@ from posy.accounts.models import User
 from posy.chat.audience import Audience, check_writable, get_audience
 from posy.chat.models import Message, MessageKind, Poll, Reaction
 from posy.chat.presenters import Payload
+from posy.chat.services.deleted_content import retain_content
 from posy.chat.services.delivery import PayloadsByRecipient, save_message_change
 from posy.common.errors import NotFoundError
 from posy.media.services import delete_media_files
@@ -60,6 +61,8 @@ def erase_message(audience: Audience, message: Message) -> PayloadsByRecipient:
 def delete_own_message(*, user: User, message_id: UUID) -> Payload:
     """Remove a message of `user` for everyone, also in a read-only chat."""
     audience, message = lock_message_for_user(user, id=message_id, sender_id=user.id)
+    if not message.removed_at:
+        retain_content(message)
     return erase_message(audience, message)[user.id]
 
 

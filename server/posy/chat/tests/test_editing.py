@@ -1,9 +1,12 @@
 from datetime import timedelta
 
+import pytest
+import time_machine
 from django.utils import timezone
 
 from posy.chat import services
-from posy.chat.models import Channel, Message
+from posy.chat.models import Channel, DeletedContent, Message
+from posy.chat.tasks import purge_expired_deleted_contents
 from posy.chat.tests.factories import post_photo, post_poll, post_text
 from posy.media.models import MediaFile
 
@@ -84,7 +87,19 @@ def test_delete_removes_the_photo(direct, ana, send_event):
     ack = send_event(ana, "delete", messageId=message["id"])
 
     assert "photo" not in ack["message"]
-    assert not MediaFile.objects.exists()
+    assert not MediaFile.objects.filter(owner=ana).exists()
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_counts"), [(13, (1, 1)), (14, (0, 0))])
+def test_deleted_content_is_purged_after_14_days(
+    direct, ana, send_event, elapsed_days, expected_counts
+):
+    send_event(ana, "delete", messageId=post_photo(direct, ana)["id"])
+
+    with time_machine.travel(timezone.now() + timedelta(days=elapsed_days)):
+        purge_expired_deleted_contents()
+
+    assert (DeletedContent.objects.count(), MediaFile.objects.count()) == expected_counts
 
 
 def test_delete_removes_the_poll(group, ana, send_event):

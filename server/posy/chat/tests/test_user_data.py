@@ -1,4 +1,5 @@
 from posy.chat import services
+from posy.chat.models import DeletedContent
 from posy.chat.tests.factories import post_photo, post_text
 from posy.chat.user_data import delete_user_data, export_user_data
 from posy.media.models import MediaFile
@@ -36,6 +37,14 @@ def test_her_photos_are_removed(group, ana, bea, get_history):
 
     assert get_history(ana, group)[0]["isRemoved"]
     assert not MediaFile.objects.exists()
+
+
+def test_content_of_her_deleted_messages_is_purged(group, bea):
+    services.delete_own_message(user=bea, message_id=post_photo(group, bea)["id"])
+
+    delete_user_data(user=bea)
+
+    assert (DeletedContent.objects.count(), MediaFile.objects.count()) == (0, 0)
 
 
 def test_her_name_leaves_system_messages(group, ana, bea, get_history):

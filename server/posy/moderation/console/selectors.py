@@ -7,9 +7,12 @@ from django.db.models import Q, QuerySet
 
 from posy.accounts.models import User
 from posy.moderation.models import AuditEntry, Report, ReportStatus
-from posy.moderation.selectors import get_active_restrictions, get_removable_messages
+from posy.moderation.selectors import (
+    find_active_restriction,
+    get_removable_messages,
+    list_available_sanctions,
+)
 from posy.moderation.services.decisions import BIO_CONTENT_ID
-from posy.moderation.services.sanctions import can_sanction
 
 HISTORY_LENGTH = 10
 
@@ -38,8 +41,8 @@ def get_member_context(member: User) -> dict[str, Any]:
     return {
         "member": member,
         "photos": list(member.photos.all()),
-        "can_sanction": can_sanction(member),
-        "restriction": get_active_restrictions().filter(user=member).first(),
+        "available_sanctions": list_available_sanctions(member),
+        "restriction": find_active_restriction(member),
         "sanctions": member.sanctions.select_related("moderator").order_by("-created_at"),
         "decided_reports": decided_reports.defer("evidence").order_by("-created_at")[
             :HISTORY_LENGTH

@@ -4,7 +4,7 @@ from posy.accounts.models import Moderator, User
 from posy.common.errors import ApiError
 from posy.moderation.errors import AlreadyDecidedError
 from posy.moderation.models import Appeal, AppealStatus, AuditAction
-from posy.moderation.selectors import find_current_appeal, get_active_restrictions
+from posy.moderation.selectors import find_active_restriction, find_current_appeal
 from posy.moderation.services.audit import record_audit_entry
 from posy.moderation.services.locks import lock_member
 from posy.moderation.services.sanctions import reinstate_member
@@ -13,7 +13,7 @@ from posy.moderation.services.sanctions import reinstate_member
 @transaction.atomic
 def create_appeal(*, user: User, text: str) -> Appeal:
     lock_member(user.id)
-    sanction = get_active_restrictions().filter(user=user).first()
+    sanction = find_active_restriction(user)
     if sanction is None:
         raise ApiError("not_restricted", "No ban or suspension is in force.", status=409)
     appeal, is_created = Appeal.objects.get_or_create(sanction=sanction, defaults={"text": text})

@@ -14,8 +14,8 @@ from posy.moderation.models import AuditAction, SanctionKind
 from posy.moderation.selectors import get_removable_messages
 from posy.moderation.services.audit import record_audit_entry
 from posy.moderation.services.locks import lock_member
+from posy.moderation.services.notices import send_account_notice
 from posy.moderation.services.sanctions import ban_member, suspend_member, warn_member
-from posy.notifications.services import send_notification
 from posy.plans.services import remove_plan
 
 BIO_CONTENT_ID = "bio"
@@ -83,6 +83,4 @@ def remove_content(*, moderator: Moderator, member: User, content_ids: Collectio
             member=member,
             detail=", ".join(removed_labels),
         )
-        send_notification(
-            user_ids=[member.id], category="account", kind="contentRemoved", payload={}
-        )
+        send_account_notice([member.id], "contentRemoved")

@@ -1,23 +1,25 @@
 from collections.abc import Collection
 from datetime import timedelta
+from typing import cast
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
-from posy.accounts.models import Moderator, User
+from posy.accounts.models import Moderator, User, UserState
 from posy.chat.selectors import get_reportable_message
 from posy.common.errors import NotFoundError
 from posy.common.rate_limits import REPORTS, enforce_rate_limit
 from posy.media.services import delete_media_files
 from posy.moderation.errors import AlreadyDecidedError
-from posy.moderation.evidence import collect_evidence
+from posy.moderation.evidence import Evidence, collect_evidence, list_evidence_media_ids
 from posy.moderation.models import AuditAction, Reason, Report, ReportStatus
 from posy.moderation.selectors import get_open_reports, get_target_for_user
 from posy.moderation.services.audit import record_audit_entry
 from posy.moderation.services.decisions import Decision, apply_decision
+from posy.moderation.services.identity_bans import update_identity_ban
 from posy.moderation.services.locks import lock_member
-from posy.notifications.services import send_notification
+from posy.moderation.services.notices import send_account_notice
 from posy.plans.selectors import get_plan_for_user
 
 AUTO_HIDE_REPORTER_COUNT = 3
@@ -34,17 +36,15 @@ def create_report(
     message_id: UUID | None = None,
     plan_id: UUID | None = None,
 ) -> Report:
-    target = get_target_for_user(user=reporter, target_id=target_user_id)
+    target = get_target_for_user(user=reporter, target_id=target_user_id, lock=True)
     message = get_reportable_message(user=reporter, message_id=message_id) if message_id else None
     if message and message.sender_id != target.id:
         raise NotFoundError(f"target_user_id={target.id} did not send message_id={message_id}.")
     plan = get_plan_for_user(plan_id=plan_id, user=reporter) if plan_id else None
+    if plan and plan.host_id != target.id:
+        raise NotFoundError(f"target_user_id={target.id} does not host plan_id={plan_id}.")
     enforce_rate_limit(REPORTS, reporter.id)
 
-    target = lock_member(target.id)
-    evidence, evidence_files = collect_evidence(
-        reporter=reporter, target=target, message=message, plan=plan
-    )
     report = Report.objects.create(
         reporter=reporter,
         target=target,
@@ -52,9 +52,8 @@ def create_report(
         note=note,
         message_id=message_id,
         plan_id=plan_id,
-        evidence=evidence,
+        evidence=collect_evidence(reporter=reporter, target=target, message=message, plan=plan),
     )
-    report.evidence_files.add(*evidence_files)
     if get_open_reports(target).values("reporter").distinct().count() >= AUTO_HIDE_REPORTER_COUNT:
         User.objects.filter(id=target.id).update(is_auto_hidden=True)
     return report
@@ -78,25 +77,22 @@ def decide_reports(
     )
     if not get_open_reports(target).exists():
         User.objects.filter(id=target.id).update(is_auto_hidden=False)
+    if target.state == UserState.DELETED:
+        update_identity_ban(target)
 
     action = AuditAction.DISMISS_REPORT if decision.is_dismissal else AuditAction.ACTION_REPORT
     for report in reports:
         record_audit_entry(
             moderator=moderator, action=action, member=target, detail=Reason(report.reason).label
         )
-    send_notification(
-        user_ids=list({report.reporter_id for report in reports}),
-        category="account",
-        kind="reportReviewed",
-        payload={},
-    )
+    send_account_notice({report.reporter_id for report in reports}, "reportReviewed")
 
 
 def delete_expired_evidence() -> None:
     expired_reports = Report.objects.filter(
         evidence__isnull=False, reviewed_at__lte=timezone.now() - EVIDENCE_RETENTION
     )
-    for report in expired_reports.iterator():
+    for report_id, evidence in expired_reports.values_list("id", "evidence").iterator():
         with transaction.atomic():
-            delete_media_files(media_ids=list(report.evidence_files.values_list("id", flat=True)))
-            Report.objects.filter(id=report.id).update(evidence=None, note="")
+            delete_media_files(media_ids=list_evidence_media_ids(cast(Evidence, evidence)))
+            Report.objects.filter(id=report_id).update(evidence=None, note="")

@@ -20,7 +20,7 @@ from posy.moderation.models import AuditAction
 from posy.moderation.services.audit import record_audit_entry
 from posy.moderation.services.decisions import Decision, apply_decision
 from posy.moderation.services.locks import lock_member
-from posy.notifications.services import send_notification
+from posy.moderation.services.notices import send_account_notice
 
 
 def lock_pending_verification(verification: Verification) -> User:
@@ -38,10 +38,6 @@ def lock_pending_photo(photo: Photo) -> User:
     return member
 
 
-def notify_member(member: User, kind: str) -> None:
-    send_notification(user_ids=[member.id], category="account", kind=kind, payload={})
-
-
 @transaction.atomic
 def approve_verification(
     *, moderator: Moderator, verification: Verification, photo_ids: Collection[UUID]
@@ -54,7 +50,7 @@ def approve_verification(
     member.refresh_from_db()
     create_pending_matches(user=member)
     record_audit_entry(moderator=moderator, action=AuditAction.APPROVE_VERIFICATION, member=member)
-    notify_member(member, "verificationApproved")
+    send_account_notice([member.id], "verificationApproved")
 
 
 @transaction.atomic
@@ -71,7 +67,7 @@ def reject_verification(
         member=member,
         detail=reason.label,
     )
-    notify_member(member, "verificationRejected")
+    send_account_notice([member.id], "verificationRejected")
 
 
 @transaction.atomic
@@ -86,7 +82,7 @@ def reject_photo(*, moderator: Moderator, photo: Photo) -> None:
     member = lock_pending_photo(photo)
     accounts_services.reject_photo(photo=photo)
     record_audit_entry(moderator=moderator, action=AuditAction.REJECT_PHOTO, member=member)
-    notify_member(member, "photoRejected")
+    send_account_notice([member.id], "photoRejected")
 
 
 @transaction.atomic

@@ -30,10 +30,15 @@ from posy.moderation.models import (
     Sanction,
     SanctionKind,
 )
-from posy.moderation.selectors import get_active_restrictions
+from posy.moderation.selectors import (
+    find_active_restriction,
+    get_active_restrictions,
+    list_available_sanctions,
+)
 from posy.moderation.services.audit import record_audit_entry
+from posy.moderation.services.identity_bans import update_identity_ban
 from posy.moderation.services.locks import lock_member
-from posy.notifications.services import send_notification
+from posy.moderation.services.notices import send_account_notice
 from posy.plans.services import withdraw_user
 
 AUDIT_ACTIONS = {
@@ -41,10 +46,6 @@ AUDIT_ACTIONS = {
     SanctionKind.SUSPENSION: AuditAction.SUSPEND,
     SanctionKind.BAN: AuditAction.BAN,
 }
-
-
-def can_sanction(member: User) -> bool:
-    return member.state not in (UserState.BANNED, UserState.DELETED)
 
 
 def record_sanction(
@@ -55,8 +56,8 @@ def record_sanction(
     note: str,
     ends_at: datetime | None = None,
 ) -> None:
-    if not can_sanction(member):
-        raise AlreadyDecidedError(f"user_id={member.id} has state={member.state}.")
+    if kind not in list_available_sanctions(member):
+        raise AlreadyDecidedError(f"kind={kind} is unavailable for state={member.state}.")
     if kind != SanctionKind.WARNING:
         # The new restriction replaces a running suspension.
         get_active_restrictions().filter(user=member).update(lifted_at=timezone.now())
@@ -102,11 +103,13 @@ def ban_member(*, moderator: Moderator, member: User, reason: str, note: str) ->
         member.refresh_from_db()
 
     record_sanction(moderator, member, SanctionKind.BAN, reason, note)
+    ban_identity(user=member)
+    if member.state == UserState.DELETED:
+        return
     member.state = UserState.BANNED
     member.suspended_until = None
     member.restriction_reason = reason
     member.save(update_fields=["state", "suspended_until", "restriction_reason"])
-    ban_identity(user=member)
     withdraw_user(user=member)
     end_all_matches(user=member)
     publish_account_change(member)
@@ -117,7 +120,7 @@ def ban_member(*, moderator: Moderator, member: User, reason: str, note: str) ->
 def reinstate_member(*, moderator: Moderator, member_id: UUID) -> None:
     """Lift the ban or suspension in force. Ended matches and cancelled Plans stay so."""
     member = lock_member(member_id)
-    sanction = get_active_restrictions().filter(user=member).first()
+    sanction = find_active_restriction(member)
     if sanction is None:
         raise AlreadyDecidedError(f"user_id={member_id} has no ban or suspension in force.")
     sanction.lifted_at = timezone.now()
@@ -131,10 +134,13 @@ def reinstate_member(*, moderator: Moderator, member_id: UUID) -> None:
     member.suspended_until = None
     member.restriction_reason = ""
     member.save(update_fields=["state", "suspended_until", "restriction_reason"])
-    unban_identity(user=member)
+    if member.state == UserState.DELETED:
+        update_identity_ban(member)
+    else:
+        unban_identity(user=member)
     record_audit_entry(moderator=moderator, action=AuditAction.REINSTATE, member=member)
     publish_account_change(member)
-    send_notification(user_ids=[member.id], category="account", kind="reinstated", payload={})
+    send_account_notice([member.id], "reinstated")
 
 
 def acknowledge_warning(*, user: User) -> None:

@@ -17,6 +17,7 @@ from posy.discovery.tests.factories import create_mutual_match
 from posy.media.services import create_media_file
 from posy.media.tests.files import build_mp4, build_upload
 from posy.moderation.services.account_data import USER_DATA_MODULES
+from posy.moderation.services.blocks import create_block
 from posy.moderation.tests.helpers import (
     create_message,
     file_report,
@@ -56,6 +57,16 @@ def test_export_holds_her_messages(api_client, member):
     export = api_client(member).get("/me/export").json()
 
     assert [message["text"] for message in export["chat"]["messages"]] == ["See you at 8"]
+
+
+def test_export_holds_her_own_blocks_only(api_client, member):
+    blocked = UserFactory()
+    create_block(blocker=member, blocked_id=blocked.id)
+    create_block(blocker=UserFactory(), blocked_id=member.id)
+
+    export = api_client(member).get("/me/export").json()
+
+    assert [block["blockedId"] for block in export["safety"]["blocks"]] == [str(blocked.id)]
 
 
 def test_export_does_not_reveal_who_reported_her(api_client, member):
@@ -139,6 +150,12 @@ def test_web_page_deletes_the_account_after_an_email_code(client, member):
 
     member.refresh_from_db()
     assert member.state == "deleted"
+
+
+def test_deletion_email_says_what_the_code_does(client, member):
+    request_deletion_code(client)
+
+    assert mail.outbox[-1].body.startswith("Enter this code to delete your Posy account")
 
 
 def test_web_page_refuses_a_wrong_code(client, member):

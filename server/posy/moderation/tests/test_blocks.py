@@ -8,6 +8,8 @@ from posy.plans.tests.factories import add_member, create_meetup, get_status
 
 pytestmark = pytest.mark.django_db
 
+SAVEPOINT_QUERY_COUNT = 2
+
 
 @pytest.fixture
 def blocker():
@@ -31,6 +33,13 @@ def test_block_ends_the_match(post_block, blocker, blocked):
 
     match.refresh_from_db()
     assert match.state == "blocked"
+
+
+def test_block_of_a_match_runs_11_queries(blocker, blocked, django_assert_num_queries):
+    create_mutual_match(blocker, blocked)
+
+    with django_assert_num_queries(11 + SAVEPOINT_QUERY_COUNT):
+        create_block(blocker=blocker, blocked_id=blocked.id)
 
 
 def test_block_removes_her_from_the_blockers_plan(post_block, blocker, blocked):

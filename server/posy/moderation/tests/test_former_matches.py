@@ -8,6 +8,7 @@ from posy.accounts.tests.factories import UserFactory
 from posy.discovery.tests.factories import create_mutual_match
 from posy.moderation.services.account_data import delete_account
 from posy.moderation.services.blocks import create_block
+from posy.moderation.tests.helpers import sanction_member
 
 pytestmark = pytest.mark.django_db
 
@@ -40,12 +41,31 @@ def test_each_side_of_an_unmatch_lists_the_other(api_client, list_former_matches
     assert names == ["Kim", "Ana"]
 
 
-@time_machine.travel("2027-03-01T10:00:00Z", tick=False)
-def test_blocker_is_listed_without_a_photo_or_a_cause(list_former_matches, member, friend):
-    create_block(blocker=friend, blocked_id=member.id)
+@pytest.mark.parametrize("cause", ["unmatch", "block", "ban"])
+def test_entry_is_the_same_for_every_cause(api_client, list_former_matches, member, friend, cause):
+    end_match_by_cause = {
+        "unmatch": lambda: api_client(friend).delete(f"/matches/{member.id}"),
+        "block": lambda: create_block(blocker=friend, blocked_id=member.id),
+        "ban": lambda: sanction_member(friend, "ban"),
+    }
+
+    with time_machine.travel("2027-03-01T10:00:00Z", tick=False):
+        end_match_by_cause[cause]()
+        entries = list_former_matches(member)
 
     expected = {"userId": str(friend.id), "firstName": "Kim", "endedAt": "2027-03-01T10:00:00Z"}
-    assert list_former_matches(member) == [expected]
+    assert entries == [expected]
+
+
+def test_block_after_an_unmatch_leaves_the_entry_unchanged(
+    api_client, list_former_matches, member, friend
+):
+    api_client(friend).delete(f"/matches/{member.id}")
+    expected = list_former_matches(member)
+
+    create_block(blocker=friend, blocked_id=member.id)
+
+    assert list_former_matches(member) == expected
 
 
 def test_deleted_member_is_not_listed(list_former_matches, member, friend):

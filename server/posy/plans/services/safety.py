@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from posy.accounts.models import User
 from posy.accounts.selectors import filter_visible_users, get_blocked_user_ids
@@ -15,13 +15,18 @@ from posy.plans.services.notices import notify_users, publish_plan_update
 from posy.plans.services.seats import end_membership
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def apply_block(*, blocker: User, blocked: User) -> list[Plan]:
     """Take each out of the other's Plans, unnotified, and return the Plans they still share."""
-    for plan in lock_plans(_get_active_plans(blocked).filter(host=blocker)):
-        end_active_membership(plan, blocked.id, MemberStatus.REMOVED)
-    for plan in lock_plans(_get_active_plans(blocker).filter(host=blocked)):
-        end_active_membership(plan, blocker.id, MemberStatus.LEFT)
+    hosted_plans = Plan.objects.filter(
+        Q(host=blocker, memberships__user=blocked) | Q(host=blocked, memberships__user=blocker),
+        memberships__status__in=ACTIVE_STATUSES,
+    )
+    for plan in lock_plans(hosted_plans):
+        if plan.host_id == blocker.id:
+            end_active_membership(plan, blocked.id, MemberStatus.REMOVED)
+        else:
+            end_active_membership(plan, blocker.id, MemberStatus.LEFT)
     return list(get_shared_plans(user=blocker, other_user=blocked))
 
 

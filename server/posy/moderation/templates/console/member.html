@@ -25,7 +25,7 @@
       {% if entries %}{% include "console/partials/audit_table.html" with is_member_hidden=True %}{% endif %}
     </div>
     <div class="stack">
-      {% if restriction or can_sanction or removable_content %}
+      {% if restriction or available_sanctions or removable_content %}
         <section class="card decision stack tight">
           <h2>Actions</h2>
           {% if restriction %}

@@ -8,7 +8,7 @@
 {% block decision %}
   <p class="caption">
     Closes {{ reports|length }} report{{ reports|pluralize }}{% if member.is_auto_hidden %} and ends the auto-hide{% endif %}.
-    She never learns who reported her.
+    {% if member.state == "deleted" %}She can't join again until you decide.{% else %}She never learns who reported her.{% endif %}
   </p>
   <form method="post">
     {% csrf_token %}

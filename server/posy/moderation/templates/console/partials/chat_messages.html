@@ -4,6 +4,7 @@
     <div class="message {% if not item.is_from_target %}other-sender{% endif %} {% if item.id == selected_id|stringformat:'s' %}selected{% endif %}">
       <p class="caption">
         <strong><bdi>{{ item.sender_name|default:"Deleted member" }}</bdi></strong> · {{ item.sent_at|timestamp }}
+        {% if item.is_deleted %}· <strong>Deleted by its sender</strong>{% endif %}
         {% if item.id == selected_id|stringformat:"s" %}· <strong>{{ selected_label }}</strong>{% endif %}
       </p>
       {% if item.media_id and item.kind == "voice" %}
