@@ -10,6 +10,7 @@ import { useServices } from './services/ServicesContext';
 import { startConnectivityMonitor } from './store/connectivityStore';
 import { hydrateStores } from './store/createStore';
 import { restoreLanguage } from './store/languageStore';
+import { startRevocationSync } from './store/revocationStore';
 import { useSessionStore } from './store/sessionStore';
 import { startSync } from './sync';
 import { logError } from './utils/logger';
@@ -41,6 +42,8 @@ export function App({ services }) {
       });
     return startConnectivityMonitor(services.config.apiUrl);
   }, [services]);
+
+  useEffect(startRevocationSync, []);
 
   return (
     <AppProviders services={services}>

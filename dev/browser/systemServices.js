@@ -68,6 +68,8 @@ export function createBrowserShare(deviceState) {
       const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
       createElement('a', { href, download: name }).click();
     },
+    // A page cannot delete a download.
+    async removeSharedFiles() {},
   };
 }
 

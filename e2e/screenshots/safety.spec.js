@@ -39,7 +39,7 @@ test('report and block', async ({ openApp }) => {
   await clickButton(page, 'More options');
   await captureScreen(page, 'safety/menu');
   await clickButton(page, 'Block Carla');
-  await captureScreen(page, 'safety/block', { variants: ['small', 'dark'] });
+  await captureScreen(page, 'safety/block', { variants: MAIN_VARIANTS });
   await clickButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -99,7 +99,7 @@ test('blocked members', async ({ openApp }) => {
   await navigateTo(page, 'BlockedMembers');
   await expect(page.getByText(/^Blocked on/).first()).toBeVisible();
   await captureScreen(page, 'safety/blocked', {
-    variants: ['small', 'largeText'],
+    variants: MAIN_VARIANTS,
   });
   await clickButton(page, 'Unblock Carla');
   await captureScreen(page, 'safety/unblock');
@@ -137,7 +137,7 @@ test('warning', async ({ browser, openApp }) => {
   await expect(
     page.getByRole('button', { name: 'I understand' }),
   ).toBeVisible();
-  await captureScreen(page, 'safety/warning', { variants: ['small', 'dark'] });
+  await captureScreen(page, 'safety/warning', { variants: MAIN_VARIANTS });
 });
 
 test('suspension', async ({ browser, openApp }) => {

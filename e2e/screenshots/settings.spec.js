@@ -1,4 +1,6 @@
+import rules from '../../src/constants/rules.json';
 import {
+  captureRequestStates,
   captureScreen,
   createMember,
   expect,
@@ -6,6 +8,7 @@ import {
   getDemoMember,
   MAIN_VARIANTS,
   navigateTo,
+  setLanguage,
   setOffline,
   setPermission,
   stallRequests,
@@ -22,6 +25,9 @@ test('settings', async ({ openApp }) => {
 
   await page.getByText(/^Version/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings/settings-end');
+  await captureRequestStates(page, 'settings/export', '/me/export', () =>
+    page.getByRole('button', { name: 'Export my data' }).click(),
+  );
 
   await page.getByRole('button', { name: 'Log out' }).click();
   await captureScreen(page, 'settings/log-out', { variants: ['dark'] });
@@ -34,6 +40,16 @@ test('language', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'العربية' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'settings/language-restart');
+});
+
+test('tab labels on a small phone', async ({ openApp }) => {
+  const page = await openApp(await createMember({ lat: 64.15, lng: -21.94 }));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  for (const language of rules.languages) {
+    await setLanguage(page, language);
+    await captureScreen(page, `settings/languages/${language}`);
+  }
 });
 
 test('notifications', async ({ openApp }) => {
@@ -51,7 +67,7 @@ test('notifications', async ({ openApp }) => {
   await reopenScreen();
   await page.getByRole('switch', { name: 'Plans' }).click();
   await captureScreen(page, 'settings/notifications', {
-    variants: ['dark', 'ar'],
+    variants: ['dark', 'de', 'ar'],
   });
 
   await setPermission(page, 'notifications', 'denied');
@@ -88,11 +104,14 @@ test('account deletion', async ({ openApp }) => {
     route: 'DeleteAccount',
   });
   await captureScreen(page, 'settings/delete-account', {
-    variants: ['small', 'dark'],
+    variants: MAIN_VARIANTS,
   });
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await captureScreen(page, 'settings/delete-account-confirm', {
-    variants: ['largeText'],
+    variants: ['largeText', 'de', 'ar'],
   });
+  await captureRequestStates(page, 'settings/delete-account', '/me', () =>
+    page.getByRole('button', { name: 'Delete forever' }).click(),
+  );
 });

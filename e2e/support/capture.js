@@ -4,7 +4,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { SCREENSHOT_DIRECTORY } from './environment';
-import { setKeyboardOpen, setLanguage, setLargeText } from './phone';
+import {
+  interceptRequests,
+  setKeyboardOpen,
+  setLanguage,
+  setLargeText,
+} from './phone';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -107,4 +112,23 @@ export async function captureScreen(
     // Media query listeners run at the next frame, and the next variant must not overtake them.
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+}
+
+/** Saves `<name>-loading.png` while the request to `requestPath` is pending, and `<name>-error.png` once it fails. */
+export async function captureRequestStates(
+  page,
+  name,
+  requestPath,
+  startRequest,
+) {
+  const pendingRoutes = [];
+  const restoreRequests = await interceptRequests(page, requestPath, route => {
+    pendingRoutes.push(route);
+  });
+  await startRequest();
+  await expect.poll(() => pendingRoutes).not.toHaveLength(0);
+  await captureScreen(page, `${name}-loading`);
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await captureScreen(page, `${name}-error`);
+  await restoreRequests();
 }

@@ -64,7 +64,7 @@ export function setLanguage(page, code) {
   );
 }
 
-async function interceptRequests(page, path, handleRoute) {
+export async function interceptRequests(page, path, handleRoute) {
   const matchUrl = url => url.origin === API_URL && url.pathname === path;
   await page.route(matchUrl, handleRoute);
   return () => page.unroute(matchUrl);

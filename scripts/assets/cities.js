@@ -28,8 +28,7 @@ function selectCities() {
 }
 
 export async function generateCities() {
-  const cities = selectCities();
-  const rows = cities.map(({ name, country, loc }) => {
+  const rows = selectCities().map(({ name, country, loc }) => {
     const [lng, lat] = loc.coordinates;
     return JSON.stringify([
       name,
@@ -39,14 +38,4 @@ export async function generateCities() {
     ]);
   });
   await writeAsset('src/assets/cities.json', `[\n  ${rows.join(',\n  ')}\n]\n`);
-
-  const regionNames = new Intl.DisplayNames('en', { type: 'region' });
-  const countryCodes = [...new Set(cities.map(city => city.country))].sort();
-  const countries = Object.fromEntries(
-    countryCodes.map(code => [code, regionNames.of(code)]),
-  );
-  await writeAsset(
-    'src/assets/countries.json',
-    `${JSON.stringify(countries, null, 2)}\n`,
-  );
 }

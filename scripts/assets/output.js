@@ -1,8 +1,14 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const REPOSITORY_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+export async function readJsonAsset(relativePath) {
+  return JSON.parse(
+    await readFile(path.join(REPOSITORY_ROOT, relativePath), 'utf8'),
+  );
+}
 
 /** Writes `content` to `relativePath`, which is resolved against the repository root. */
 export async function writeAsset(relativePath, content) {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showError } from '../store/snackbarStore';
+import { hideSnackbar, showError } from '../store/snackbarStore';
 import { isCancellation } from '../utils/errors';
 import { logError } from '../utils/logger';
 
@@ -18,6 +18,10 @@ export function useAction(action, { onError = showError } = {}) {
   async function run(...args) {
     if (isRunning.current) {
       return false;
+    }
+    // The previous failure's offer to retry would repeat an action that now succeeds.
+    if (error && onError) {
+      hideSnackbar();
     }
     isRunning.current = true;
     setIsPending(true);

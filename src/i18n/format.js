@@ -9,6 +9,8 @@ import { getLocales, uses24HourClock } from 'react-native-localize';
 import { i18n, isolateValue } from '.';
 
 const DAYS_PER_WEEK = 7;
+// Spanish writes "y" as "e" before the vowel i: "Café e Historia".
+const SPANISH_Y_BEFORE_I = / y (?=h?[ií][^aeou])/i;
 const RELATIVE_DAY_KEYS = {
   [-1]: 'common.yesterday',
   0: 'common.today',
@@ -162,7 +164,10 @@ export function formatList(items) {
   const start = items
     .slice(0, -1)
     .reduce((first, second) => i18n.t('format.listMiddle', { first, second }));
-  return i18n.t('format.listEnd', { first: start, second: items.at(-1) });
+  const list = i18n.t('format.listEnd', { first: start, second: items.at(-1) });
+  return i18n.language === 'es'
+    ? list.replace(SPANISH_Y_BEFORE_I, ' e ')
+    : list;
 }
 
 /** "a · b", without the empty parts. */

@@ -82,3 +82,12 @@ test.each([
 ])('formats the list %j', (items, expected) => {
   expect(formatList(items)).toBe(expected);
 });
+
+test.each([
+  [['Café', 'Yoga'], 'Café y Yoga'],
+  [['Café', 'Historia'], 'Café e Historia'],
+])('formats the Spanish list %j', async (items, expected) => {
+  await i18n.changeLanguage('es');
+
+  expect(formatList(items)).toBe(expected);
+});

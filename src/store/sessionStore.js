@@ -1,9 +1,11 @@
-import { logOut } from '../services/api/auth';
+import { i18n } from '../i18n';
 import { onApiError, setAuthToken } from '../services/api/client';
 import { fetchMe, updateMe } from '../services/api/me';
 import { getServices } from '../services/registry';
 import { logError } from '../utils/logger';
 import { createPersistedStore, resetMemberStores } from './createStore';
+import { queueRevocation } from './revocationStore';
+import { showSnackbar } from './snackbarStore';
 
 export const useSessionStore = createPersistedStore(
   (set, get) => ({
@@ -33,16 +35,17 @@ export const useSessionStore = createPersistedStore(
 
     // The phone is cleared without waiting for the server, so that it works offline.
     signOut: async () => {
-      logOut().catch(logError);
+      queueRevocation(get().token);
       await get().clearSession();
     },
 
     clearSession: async () => {
       resetMemberStores();
-      const { CachedImage, notifications } = getServices();
+      const { CachedImage, notifications, share } = getServices();
       await Promise.all([
         notifications.cancelAll(),
         CachedImage.clearCache(),
+        share.removeSharedFiles(),
       ]).catch(logError);
     },
   }),
@@ -60,6 +63,7 @@ onApiError(error => {
   const { token, clearSession } = useSessionStore.getState();
   if (error.status === 401 && token) {
     clearSession();
+    showSnackbar(i18n.t('auth.sessionEnded'));
   }
 });
 

@@ -1,5 +1,6 @@
-import { buildUser, mockApi, signInAs } from '../testing';
+import { apiFailure, buildUser, mockApi, signInAs } from '../testing';
 import { useSessionStore } from './sessionStore';
+import { useSnackbarStore } from './snackbarStore';
 
 test('a refresh does not overwrite a change that was saved during it', async () => {
   signInAs({ bio: 'Old' });
@@ -16,4 +17,15 @@ test('a refresh does not overwrite a change that was saved during it', async () 
   await refresh;
 
   expect(useSessionStore.getState().user.bio).toBe('New');
+});
+
+test('says that the session ended when the server refuses its token', async () => {
+  signInAs();
+  mockApi({ 'GET /me': apiFailure(401, 'not_authenticated') });
+
+  await expect(useSessionStore.getState().refreshUser()).rejects.toThrow();
+
+  expect(useSnackbarStore.getState().snackbar.message).toBe(
+    "You've been logged out. Please sign in again.",
+  );
 });

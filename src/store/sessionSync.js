@@ -14,12 +14,15 @@ export function startSessionSync({ stage }) {
 
   async function synchronizeUser() {
     const user = await refreshUser();
-    const deviceSettings = { language: i18n.language, timeZone: getTimeZone() };
-    const isOutdated =
-      user.language !== deviceSettings.language ||
-      user.timeZone !== deviceSettings.timeZone;
-    if (isOutdated && stage !== 'restricted') {
-      await updateUser(deviceSettings);
+    if (stage === 'restricted') {
+      return;
+    }
+    if (user.language !== i18n.language) {
+      await updateUser({ language: i18n.language });
+    }
+    // A request of its own, because the server refuses an Android zone such as GMT+05:30.
+    if (user.timeZone !== getTimeZone()) {
+      await updateUser({ timeZone: getTimeZone() });
     }
   }
 
@@ -31,7 +34,7 @@ export function startSessionSync({ stage }) {
   const stopFunctions = [
     () => i18n.off('languageChanged', synchronize),
     onForeground(synchronize),
-    onReconnect(refresh),
+    onReconnect(synchronize),
     subscribe('account', refresh),
     subscribe('connected', refresh),
     // A 403 can mean that the account state changed while the socket was closed.

@@ -133,7 +133,11 @@ function createDefaultServices() {
       playSelection: jest.fn(),
     },
     clipboard: { copyText: createAsyncMock() },
-    share: { shareText: createAsyncMock(), shareFile: createAsyncMock() },
+    share: {
+      shareText: createAsyncMock(),
+      shareFile: createAsyncMock(),
+      removeSharedFiles: createAsyncMock(),
+    },
     system: {
       openSettings: createAsyncMock(),
       openUrl: createAsyncMock(),

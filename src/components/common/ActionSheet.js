@@ -1,15 +1,19 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRows } from './ActionRows';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { ListRow } from './ListRow';
-import { SheetRows } from './SheetRows';
 
 /** An action's `onPress` runs after the sheet has closed, so it may open another. */
 export function ActionSheet({ visible, onClose, title, actions, children }) {
   const { t } = useTranslation();
   const selectedAction = useRef(null);
+
+  function selectAction(action) {
+    selectedAction.current = action;
+    onClose();
+  }
 
   function runSelectedAction() {
     const action = selectedAction.current;
@@ -33,21 +37,7 @@ export function ActionSheet({ visible, onClose, title, actions, children }) {
       }
     >
       {children}
-      <SheetRows>
-        {actions.map(action => (
-          <ListRow
-            key={action.label}
-            title={action.label}
-            icon={action.icon}
-            destructive={action.destructive}
-            trailing={null}
-            onPress={() => {
-              selectedAction.current = action;
-              onClose();
-            }}
-          />
-        ))}
-      </SheetRows>
+      <ActionRows actions={actions} onSelect={selectAction} />
     </BottomSheet>
   );
 }

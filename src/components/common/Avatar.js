@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, radius, sizes } from '../../constants/theme';
 import { resolveMediaUrl } from '../../services/api/client';
@@ -38,7 +38,7 @@ export function Avatar({ uri, name, size = sizes.avatar, style }) {
         <CachedImage
           uri={resolveMediaUrl(uri)}
           resizeMode="cover"
-          style={StyleSheet.absoluteFill}
+          style={styles.photo}
         />
       ) : null}
     </View>
@@ -75,6 +75,14 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radius.full,
     backgroundColor: colors.primaryTint,
+  },
+  // The upper part of a 3:4 crop, where a portrait has its face. A centred square cuts the head.
+  photo: {
+    position: 'absolute',
+    top: '-4%',
+    start: 0,
+    width: '100%',
+    height: '133%',
   },
   stack: { flexDirection: 'row' },
   ring: {

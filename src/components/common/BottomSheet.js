@@ -62,7 +62,6 @@ export function BottomSheet({
   function handleOpen() {
     setIsOnScreen(true);
     // The library animates a fixed height; this sheet fits its content and slides instead.
-
     if (!isMotionReduced) {
       slideOffset.setValue(SLIDE_DISTANCE);
       Animated.timing(slideOffset, {

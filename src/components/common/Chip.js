@@ -33,10 +33,6 @@ const VARIANTS = {
   outline: { unselected: OUTLINED, selected: FILLED },
   filter: { unselected: OUTLINED, selected: { ...TINTED, border: 'primary' } },
   tint: { unselected: TINTED, selected: FILLED },
-  fill: {
-    unselected: { ...OUTLINED, background: 'fill', border: 'transparent' },
-    selected: TINTED,
-  },
   media: {
     unselected: {
       background: 'mediaChip',

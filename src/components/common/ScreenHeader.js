@@ -6,13 +6,13 @@ import { sizes, spacing } from '../../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-function BackButton({ icon = 'chevron-left', onPress }) {
+function BackButton({ onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <IconButton
-      icon={icon}
-      label={icon === 'close' ? t('common.close') : t('common.back')}
+      icon="chevron-left"
+      label={t('common.back')}
       onPress={onPress ?? (() => navigation.goBack())}
     />
   );
@@ -23,8 +23,7 @@ export function ScreenHeader({
   subtitle,
   large = false,
   onBack,
-  backIcon,
-  leading = large ? null : <BackButton icon={backIcon} onPress={onBack} />,
+  leading = large ? null : <BackButton onPress={onBack} />,
   trailing,
   children,
   style,

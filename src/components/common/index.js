@@ -1,3 +1,4 @@
+export { ActionRows } from './ActionRows';
 export { ActionSheet } from './ActionSheet';
 export { ArtTile } from './ArtTile';
 export { Avatar, AvatarStack } from './Avatar';

@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { darkColors, gradients, lightColors, shadows } from './palettes';
-import { opacity, radius, sizes, spacing } from './tokens';
 import { createTypography } from './typography';
 
 export function createTheme({ isDark, isRtl, language }) {
@@ -12,10 +11,6 @@ export function createTheme({ isDark, isRtl, language }) {
     colors: isDark ? darkColors : lightColors,
     gradients,
     shadows,
-    spacing,
-    radius,
-    sizes,
-    opacity,
     ...createTypography(language),
   };
 }

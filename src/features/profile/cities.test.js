@@ -1,5 +1,12 @@
 import CITY_ROWS from '../../assets/cities.json';
-import { findNearestCity, searchCities, toSearchText } from './cities';
+import { LANGUAGES } from '../../i18n/languages';
+import {
+  findNearestCity,
+  getCountryName,
+  getFlagEmoji,
+  searchCities,
+  toSearchText,
+} from './cities';
 
 test.each([
   ['sao paulo', 'São Paulo'],
@@ -8,18 +15,36 @@ test.each([
   ['saint etienne', 'Saint-Étienne'],
   ['İzmir', 'İzmir'],
 ])('a search for "%s" finds %s', (query, expected) => {
-  expect(searchCities(query).map(({ name }) => name)).toContain(expected);
+  expect(searchCities(query, 'en').map(({ name }) => name)).toContain(expected);
 });
 
 test('an exact name comes before larger cities', () => {
-  expect(searchCities('porto')[0]).toMatchObject({
+  expect(searchCities('porto', 'en')[0]).toMatchObject({
     name: 'Porto',
-    country: 'Portugal',
+    countryCode: 'PT',
   });
 });
 
+test.each([
+  ['Deutschland', 'de', 'Berlin'],
+  ['日本', 'ja', 'Tokyo'],
+  ['مصر', 'ar', 'Cairo'],
+])('the country "%s" in %s finds %s first', (query, language, expected) => {
+  expect(searchCities(query, language)[0].name).toBe(expected);
+});
+
+test.each(LANGUAGES)('every country has a name in $code', ({ code }) => {
+  expect(
+    CITY_ROWS.filter(([, countryCode]) => !getCountryName(countryCode, code)),
+  ).toEqual([]);
+});
+
+test('a country code gives its flag', () => {
+  expect(getFlagEmoji('PT')).toBe('🇵🇹');
+});
+
 test('an unknown name finds nothing', () => {
-  expect(searchCities('atlantis')).toEqual([]);
+  expect(searchCities('atlantis', 'en')).toEqual([]);
 });
 
 test('every letter of every city folds to ASCII', () => {

@@ -1,4 +1,4 @@
-import { apiClient } from './client';
+import { apiClient, createDetachedClient } from './client';
 
 /** @typedef {import('./schema').components['schemas']['Session']} Session */
 
@@ -32,6 +32,6 @@ export async function verifyGoogleToken({ identityToken, language }) {
   return data;
 }
 
-export async function logOut() {
-  await apiClient.post('/auth/logout');
+export async function revokeToken(token) {
+  await createDetachedClient(token).post('/auth/logout');
 }

@@ -73,3 +73,15 @@ export const apiClient = create({
 // Synchronous, so that a request carries the token that was current at the call.
 apiClient.interceptors.request.use(addSession, null, { synchronous: true });
 apiClient.interceptors.response.use(handleResponse, handleError);
+
+/** A client for `token` whose requests neither follow nor affect the current session. */
+export function createDetachedClient(token) {
+  const client = apiClient.create({
+    baseURL: getServices().config.apiUrl,
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  client.interceptors.response.use(null, error => {
+    throw createApiError(error);
+  });
+  return client;
+}

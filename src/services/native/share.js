@@ -1,6 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
+function getSharedDirectory() {
+  return new Directory(Paths.cache, 'shared');
+}
 
 export const share = {
   async shareText(message) {
@@ -8,9 +12,15 @@ export const share = {
   },
   async shareFile({ name, mimeType, content }) {
     // The file stays in the cache, because Android's receiving app reads it after this resolves.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(getSharedDirectory(), name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+  async removeSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) {
+      directory.delete();
+    }
   },
 };

@@ -5,12 +5,22 @@ import { share } from './share';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-test('shares the newest content of a file that was shared before', async () => {
-  const exportFile = { name: 'posy-data.json', mimeType: 'application/json' };
-  await share.shareFile({ ...exportFile, content: '{"bio":"old"}' });
+const EXPORT_FILE = { name: 'posy-data.json', mimeType: 'application/json' };
 
-  await share.shareFile({ ...exportFile, content: '{"bio":"new"}' });
+test('shares the newest content of a file that was shared before', async () => {
+  await share.shareFile({ ...EXPORT_FILE, content: '{"bio":"old"}' });
+
+  await share.shareFile({ ...EXPORT_FILE, content: '{"bio":"new"}' });
 
   const [sharedUri] = shareAsync.mock.lastCall;
   expect(await new File(sharedUri).text()).toBe('{"bio":"new"}');
+});
+
+test('removes a shared file', async () => {
+  await share.shareFile({ ...EXPORT_FILE, content: '{}' });
+
+  await share.removeSharedFiles();
+
+  const [sharedUri] = shareAsync.mock.lastCall;
+  expect(new File(sharedUri).exists).toBe(false);
 });

@@ -5,19 +5,15 @@ import { StyleSheet } from 'react-native';
 import { ART } from '../../../assets/art';
 import { Banner, ScreenHeader } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
-import { useAction } from '../../../hooks/useAction';
-import { useServices } from '../../../services/ServicesContext';
-import { SettingsButton } from './SettingsButton';
+import { useContactSupport } from '../../safety/hooks/useContactSupport';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { VerificationForm } from './VerificationForm';
 import { VerificationStatus } from './VerificationStatus';
 
 export function RejectedVerification({ verification }) {
   const { t } = useTranslation();
-  const { config, system } = useServices();
   const [isRetrying, setIsRetrying] = useState(false);
-  const contact = useAction(() =>
-    system.openUrl(`mailto:${config.supportEmail}`),
-  );
+  const contactSupport = useContactSupport();
   const { attemptsLeft, reason } = verification;
 
   if (isRetrying) {
@@ -44,7 +40,7 @@ export function RejectedVerification({ verification }) {
           action: {
             label: t('verification.rejected.contact'),
             icon: 'email-outline',
-            onPress: () => contact.run(),
+            onPress: contactSupport,
           },
         };
 

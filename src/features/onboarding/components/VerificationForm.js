@@ -16,13 +16,13 @@ import { BirthDateField } from '../../profile/components/BirthDateField';
 import { PhotoEditor } from '../../profile/components/PhotoEditor';
 import { FormSection } from '../../profile/components/Section';
 import { useProfileForm } from '../../profile/hooks/useProfileForm';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import {
   DOCUMENT_KINDS,
   useVerificationStore,
 } from '../store/useVerificationStore';
 import { DocumentCard } from './DocumentCard';
-import { SettingsButton } from './SettingsButton';
 
 const BIRTH_DATE_REASONS = ['birth_date_mismatch', 'not_eligible'];
 const PHOTO_REASONS = ['identity_mismatch', 'photos_unsuitable'];

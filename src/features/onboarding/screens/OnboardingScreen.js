@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { ProgressBar, ScreenHeader, Text } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useCurrentUser } from '../../../store/sessionStore';
-import { SettingsButton } from '../components/SettingsButton';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { findUnsavedStepIndex, STEPS } from '../steps';
 

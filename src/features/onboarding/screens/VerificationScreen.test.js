@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DeviceError } from '../../../services/DeviceError';
+import { useSessionStore } from '../../../store/sessionStore';
 import {
   buildUser,
   mockApi,
@@ -132,4 +133,25 @@ test('the last rejection offers support instead of another attempt', async () =>
     'mailto:support@posy.test',
   );
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('logging out deletes an unsent selfie from the phone', async () => {
+  const { services, pressButtons } = await renderVerification(APPLICANT);
+  await pressButtons('Take a selfie');
+  await screen.findByRole('button', { name: 'Retake selfie' });
+
+  await act(() => useSessionStore.getState().clearSession());
+
+  expect(services.files.remove).toHaveBeenCalledTimes(1);
+});
+
+test('copies the support address when no mail app opens', async () => {
+  const { services, pressButtons } = await renderRejection('other', 0);
+  services.system.openUrl.mockRejectedValue(new Error('No handler'));
+
+  await pressButtons('Contact support');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith(
+    services.config.supportEmail,
+  );
 });

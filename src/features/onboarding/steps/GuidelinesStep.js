@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormScreen } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
 import { useSessionStore } from '../../../store/sessionStore';
-import { DocumentLinks } from '../components/DocumentLinks';
 import { GuidelinesList } from '../../safety/components/GuidelinesList';
+import { DocumentLinks } from '../components/DocumentLinks';
 
 export function GuidelinesStep({ header, onDone }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorText, FormScreen } from '../../../components/common';
@@ -10,8 +10,10 @@ import { useStepForm } from '../hooks/useStepForm';
 export function InterestsStep({ header, onDone }) {
   const { t } = useTranslation();
   const { control, submit, isSaving } = useStepForm('interests', onDone);
-  const { field, fieldState } = useController({ control, name: 'interests' });
-  const { isSubmitted } = useFormState({ control });
+  const { field, fieldState, formState } = useController({
+    control,
+    name: 'interests',
+  });
   const error = getFieldErrorMessage(fieldState.error);
   const count = field.value.length;
 
@@ -22,7 +24,7 @@ export function InterestsStep({ header, onDone }) {
       subtitle={t('onboarding.interests.body', INTEREST_RANGE)}
       footer={
         <>
-          <ErrorText align="center">{isSubmitted && error}</ErrorText>
+          <ErrorText align="center">{formState.isSubmitted && error}</ErrorText>
           <Button
             label={
               count > 0

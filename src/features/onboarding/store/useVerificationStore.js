@@ -1,18 +1,11 @@
 import { submitVerification } from '../../../services/api/me';
 import { uploadMedia } from '../../../services/api/media';
-import { getServices } from '../../../services/registry';
 import { createMemberStore } from '../../../store/createStore';
+import { removeReleasedFiles } from '../../../store/removeReleasedFiles';
 import { useSessionStore } from '../../../store/sessionStore';
-import { logError } from '../../../utils/logger';
 import { useOnboardingStore } from './useOnboardingStore';
 
 export const DOCUMENT_KINDS = ['selfie', 'id_document'];
-
-function removeLocalFile(document) {
-  if (document) {
-    getServices().files.remove(document.file).catch(logError);
-  }
-}
 
 /** The selfie and the ID photo, by kind. Neither leaves the phone before she submits. */
 export const useVerificationStore = createMemberStore((set, get) => {
@@ -51,11 +44,10 @@ export const useVerificationStore = createMemberStore((set, get) => {
   return {
     documents: {},
 
-    setDocument: (kind, file) => {
-      const { documents } = get();
-      removeLocalFile(documents[kind]);
-      set({ documents: { ...documents, [kind]: { file, progress: 0 } } });
-    },
+    setDocument: (kind, file) =>
+      set(({ documents }) => ({
+        documents: { ...documents, [kind]: { file, progress: 0 } },
+      })),
 
     submitDocuments: async () => {
       const selfieId = await uploadDocument('selfie');
@@ -72,9 +64,12 @@ export const useVerificationStore = createMemberStore((set, get) => {
         }
         throw error;
       }
-      Object.values(get().documents).forEach(removeLocalFile);
       set({ documents: {} });
       useOnboardingStore.getState().clearDraft();
     },
   };
 });
+
+removeReleasedFiles(useVerificationStore, ({ documents }) =>
+  Object.values(documents).map(({ file }) => file),
+);

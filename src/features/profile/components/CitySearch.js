@@ -11,14 +11,14 @@ import {
 } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
-import { searchCities } from '../cities';
+import { getCountryName, getFlagEmoji, searchCities } from '../cities';
 
 function getCityKey({ name, lat, lng }) {
   return `${name}:${lat}:${lng}`;
 }
 
 export function CitySearch({ onSelect }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [query, setQuery] = useState('');
   const [selectedKey, setSelectedKey] = useState(null);
   const { run: selectCity, isPending } = useAction(async city => {
@@ -27,7 +27,7 @@ export function CitySearch({ onSelect }) {
     await onSelect(city);
   });
   const hasQuery = query.trim() !== '';
-  const cities = hasQuery ? searchCities(query) : [];
+  const cities = hasQuery ? searchCities(query, i18n.language) : [];
 
   return (
     <View style={styles.search}>
@@ -40,9 +40,13 @@ export function CitySearch({ onSelect }) {
         {cities.map(city => (
           <ListRow
             key={getCityKey(city)}
-            icon="city-variant-outline"
+            leading={
+              <Text aria-hidden variant="heading" allowFontScaling={false}>
+                {getFlagEmoji(city.countryCode)}
+              </Text>
+            }
             title={city.name}
-            subtitle={city.country}
+            subtitle={getCountryName(city.countryCode, i18n.language)}
             loading={isPending && getCityKey(city) === selectedKey}
             onPress={() => selectCity(city)}
           />
@@ -57,7 +61,9 @@ export function CitySearch({ onSelect }) {
             </Text>
           )}
           <Text variant="small" color="textSecondary" align="center">
-            {t('profile.location.searchHint')}
+            {hasQuery
+              ? t('profile.location.noCitiesHint')
+              : t('profile.location.searchHint')}
           </Text>
         </View>
       )}

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet, ConfirmSheet, Text } from '../../../components/common';
+import {
+  ActionSheet,
+  ConfirmSheet,
+  ErrorText,
+  Text,
+} from '../../../components/common';
 import rules from '../../../constants/rules.json';
 import { spacing } from '../../../constants/theme';
 import { useServices } from '../../../services/ServicesContext';
@@ -10,7 +15,7 @@ import { useCurrentUser } from '../../../store/sessionStore';
 import { showError } from '../../../store/snackbarStore';
 import { getErrorMessage } from '../../../utils/errors';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
-import { usePhotoStore } from '../store/usePhotoStore';
+import { canRetryUpload, usePhotoStore } from '../store/usePhotoStore';
 import { PhotoGrid } from './PhotoGrid';
 
 /** Adds, reorders and removes the member's photos. Each change is saved at once. */
@@ -24,6 +29,7 @@ export function PhotoEditor() {
   const [openSheet, setOpenSheet] = useState(null);
   const [selectedPhoto, setSelectedPhoto] = useState(null);
   const isVerified = state === 'verified';
+  const uploadError = store.uploads.find(upload => upload.error)?.error;
 
   const pickPhotos = usePhotoPicker(async () => {
     const limit =
@@ -99,7 +105,7 @@ export function PhotoEditor() {
       title: t('profile.photos.failed'),
       message: getErrorMessage(upload.error),
       actions: [
-        {
+        canRetryUpload(upload) && {
           label: t('common.retry'),
           icon: 'refresh',
           onPress: () => store.sendUpload(upload.id),
@@ -126,6 +132,7 @@ export function PhotoEditor() {
         onPressPhoto={openPhotoMenu}
         onPressFailedUpload={openFailedUploadMenu}
       />
+      <ErrorText>{uploadError && getErrorMessage(uploadError)}</ErrorText>
       {photos.length > 1 && (
         <Text variant="caption" color="textSecondary">
           {isVerified && photos.some(photo => !photo.isApproved)

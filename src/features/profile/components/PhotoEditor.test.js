@@ -67,11 +67,21 @@ test('says why an upload was refused', async () => {
   mockApi({ 'POST /media': apiFailure(400, 'corrupt_image') });
   const { pressButtons } = await renderEditor();
 
+  await pressButtons('Add a photo', 'Take a photo');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'That photo is damaged. Try another one.',
+  );
+});
+
+test('offers no retry for a file that the server refused', async () => {
+  mockApi({ 'POST /media': apiFailure(400, 'corrupt_image') });
+  const { pressButtons } = await renderEditor();
+
   await pressButtons('Add a photo', 'Take a photo', 'Upload failed');
 
-  expect(
-    await screen.findByText('That photo is damaged. Try another one.'),
-  ).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Remove' });
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 
 test('makes a photo the main one without dragging', async () => {

@@ -9,6 +9,7 @@ import {
   Touchable,
 } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { canRetryUpload } from '../store/usePhotoStore';
 import { ProfilePhoto } from './ProfilePhoto';
 
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -62,7 +63,11 @@ export function UploadTile({ upload, onPressFailed }) {
       >
         <ProfilePhoto uri={upload.file.uri} style={styles.photo}>
           <View style={styles.scrim}>
-            <Icon name="refresh" color="onMedia" size={sizes.iconLg} />
+            <Icon
+              name={canRetryUpload(upload) ? 'refresh' : 'alert-circle-outline'}
+              color="onMedia"
+              size={sizes.iconLg}
+            />
             <TileLabel>{t('profile.photos.failed')}</TileLabel>
           </View>
         </ProfilePhoto>
@@ -84,7 +89,7 @@ export function UploadTile({ upload, onPressFailed }) {
 }
 
 /** Only the next empty tile is announced; the others repeat its action for touch. */
-export function EmptyPhotoTile({ isNext = true, onPress }) {
+export function EmptyPhotoTile({ isNext, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

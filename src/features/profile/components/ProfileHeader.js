@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, IconButton, Text } from '../../../components/common';
+import { Avatar, Text } from '../../../components/common';
 import {
   createStyles,
   radius,
@@ -12,6 +12,7 @@ import {
 } from '../../../constants/theme';
 import { joinDetails } from '../../../i18n/format';
 import { useServices } from '../../../services/ServicesContext';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { ProfileName } from './ProfileName';
 
 const COVER_HEIGHT = 116;
@@ -30,7 +31,7 @@ export function StatusBarCover() {
   return <View style={{ height: useSafeAreaInsets().top, backgroundColor }} />;
 }
 
-export function ProfileHeader({ user, onOpenSettings }) {
+export function ProfileHeader({ user }) {
   const { t } = useTranslation();
   const { Gradient } = useServices();
   const coverColors = useCoverColors();
@@ -39,13 +40,7 @@ export function ProfileHeader({ user, onOpenSettings }) {
   return (
     <View>
       <Gradient colors={coverColors} style={styles.cover}>
-        <IconButton
-          variant="surface"
-          icon="cog-outline"
-          label={t('common.settings')}
-          onPress={onOpenSettings}
-          style={styles.settings}
-        />
+        <SettingsButton variant="surface" style={styles.settings} />
       </Gradient>
       <View style={styles.identity}>
         <View style={styles.avatarRing}>

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { getTimeZone } from 'react-native-localize';
 
 import { useAction } from '../../../hooks/useAction';
 import { useCurrentUser, useSessionStore } from '../../../store/sessionStore';
@@ -22,8 +21,7 @@ export function useProfileForm({ fieldNames, draft = {}, onSaved }) {
 
   const { run: save, isPending: isSaving } = useAction(
     async values => {
-      // The server computes the age on the date of this time zone.
-      await updateUser({ ...values, timeZone: getTimeZone() });
+      await updateUser(values);
       form.reset(values);
       await onSaved?.();
     },

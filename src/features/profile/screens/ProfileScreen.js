@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }) {
     <Screen grouped edges={[]}>
       <StatusBarCover />
       <ScrollView>
-        <ProfileHeader user={user} onOpenSettings={createOpener('Settings')} />
+        <ProfileHeader user={user} />
         <View style={styles.content}>
           <OfflineBanner />
           {user.state === 'pending_review' && (

@@ -2,9 +2,17 @@ import * as meApi from '../../../services/api/me';
 import { uploadMedia } from '../../../services/api/media';
 import { getServices } from '../../../services/registry';
 import { createMemberStore } from '../../../store/createStore';
+import { removeReleasedFiles } from '../../../store/removeReleasedFiles';
 import { useSessionStore } from '../../../store/sessionStore';
 import { isCancellation } from '../../../utils/errors';
 import { moveItem } from '../photoLayout';
+
+const FILE_REFUSAL_CODES = [
+  'corrupt_image',
+  'file_too_large',
+  'image_too_large',
+  'unsupported_image',
+];
 
 function setUser(user) {
   useSessionStore.getState().setUser(user);
@@ -12,6 +20,11 @@ function setUser(user) {
 
 function setPhotos(photos) {
   setUser({ ...useSessionStore.getState().user, photos });
+}
+
+/** False when the server refused the file itself, which it would do again. */
+export function canRetryUpload({ error }) {
+  return !FILE_REFUSAL_CODES.includes(error.code);
 }
 
 /** Saved photos live in the session's user; `uploads` holds those on their way there. */
@@ -92,3 +105,7 @@ export const usePhotoStore = createMemberStore((set, get) => {
     removePhoto: async photoId => setUser(await meApi.removePhoto(photoId)),
   };
 });
+
+removeReleasedFiles(usePhotoStore, ({ uploads }) =>
+  uploads.map(({ file }) => file),
+);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, ListRow, SheetRows } from '../../../components/common';
+import { ActionRows, Button } from '../../../components/common';
 
 function getReportLabelKey({ messageId, planId }) {
   if (messageId) {
@@ -24,38 +25,30 @@ export function MenuStep({
   return (
     <>
       {children}
-      <SheetRows>
-        {actions.map(action => (
-          <ListRow
-            key={action.label}
-            title={action.label}
-            icon={action.icon}
-            destructive={action.destructive}
-            trailing={null}
-            onPress={() => onAction(action)}
-          />
-        ))}
+      <View>
+        <ActionRows actions={actions} onSelect={onAction} />
         {user && (
-          <>
-            <ListRow
-              destructive
-              icon="flag-outline"
-              title={t(getReportLabelKey({ messageId, planId }), {
-                name: user.firstName,
-              })}
-              trailing={null}
-              onPress={onReport}
-            />
-            <ListRow
-              destructive
-              icon="cancel"
-              title={t('safety.blockMember', { name: user.firstName })}
-              trailing={null}
-              onPress={onBlock}
-            />
-          </>
+          <ActionRows
+            actions={[
+              {
+                label: t(getReportLabelKey({ messageId, planId }), {
+                  name: user.firstName,
+                }),
+                icon: 'flag-outline',
+                destructive: true,
+                onPress: onReport,
+              },
+              {
+                label: t('safety.blockMember', { name: user.firstName }),
+                icon: 'cancel',
+                destructive: true,
+                onPress: onBlock,
+              },
+            ]}
+            onSelect={action => action.onPress()}
+          />
         )}
-      </SheetRows>
+      </View>
       <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
     </>
   );

@@ -6,7 +6,6 @@ import { ART } from '../../../assets/art';
 import {
   Button,
   FormScreen,
-  IconButton,
   ListGroup,
   ListRow,
   PosyMark,
@@ -19,6 +18,7 @@ import { useLoader } from '../../../hooks/useLoader';
 import { formatDateTime } from '../../../i18n/format';
 import { useCurrentUser, useSessionStore } from '../../../store/sessionStore';
 import { logError } from '../../../utils/logger';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { AppealSection } from '../components/AppealSection';
 import { useSafetyStore } from '../store/useSafetyStore';
 
@@ -33,7 +33,6 @@ export function RestrictedScreen({ navigation }) {
   const loadAppeal = useSafetyStore(state => state.loadAppeal);
   const { isLoading } = useLoader(loadAppeal);
   const isSuspension = restriction.endsAt !== null;
-  const openSettings = () => navigation.navigate('Settings');
 
   useEffect(() => {
     const intervalId = setInterval(
@@ -48,16 +47,7 @@ export function RestrictedScreen({ navigation }) {
       grouped
       contentStyle={styles.content}
       header={
-        <ScreenHeader
-          leading={<PosyMark />}
-          trailing={
-            <IconButton
-              icon="cog-outline"
-              label={t('common.settings')}
-              onPress={openSettings}
-            />
-          }
-        />
+        <ScreenHeader leading={<PosyMark />} trailing={<SettingsButton />} />
       }
     >
       <SheetMessage
@@ -92,7 +82,7 @@ export function RestrictedScreen({ navigation }) {
         variant="text"
         size="small"
         label={t('safety.restricted.manageData')}
-        onPress={openSettings}
+        onPress={() => navigation.navigate('Settings')}
       />
     </FormScreen>
   );

@@ -12,6 +12,7 @@ export function ExportDataRow() {
     <ListRow
       icon="tray-arrow-down"
       title={t('settings.exportData')}
+      trailing={null}
       loading={isPending}
       onPress={run}
     />

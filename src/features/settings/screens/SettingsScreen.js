@@ -85,6 +85,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="logout"
           title={t('common.logOut')}
+          trailing={null}
           onPress={() => setIsConfirmingLogout(true)}
         />
         <ListRow

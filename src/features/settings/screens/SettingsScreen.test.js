@@ -92,3 +92,21 @@ test('a banned member keeps export and deletion, without member settings', async
   ).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
 });
+
+test('removes the offer to retry once another attempt starts', async () => {
+  mockApi({ 'PATCH /me': networkFailure() });
+  const { user } = await renderScreen(SettingsScreen);
+  await user.press(screen.getByRole('switch', { name: 'Pause my profile' }));
+  await screen.findByRole('button', { name: 'Try again' });
+  mockApi({ 'PATCH /me': ({ body }) => buildUser(body) });
+
+  await user.press(screen.getByRole('switch', { name: 'Pause my profile' }));
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('logging out deletes an exported file from the phone', async () => {
+  const { services } = await logOut();
+
+  expect(services.share.removeSharedFiles).toHaveBeenCalled();
+});

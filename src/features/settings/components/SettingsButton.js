@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/common';
 
-/** The way to log out or delete the account before the tabs exist. */
-export function SettingsButton() {
+export function SettingsButton(props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -12,6 +11,7 @@ export function SettingsButton() {
       icon="cog-outline"
       label={t('common.settings')}
       onPress={() => navigation.navigate('Settings')}
+      {...props}
     />
   );
 }
