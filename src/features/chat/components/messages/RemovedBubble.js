@@ -3,17 +3,27 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '../../../../components/common';
 import { createStyles, sizes, spacing } from '../../../../constants/theme';
+import { MessagePressable } from './MessagePressable';
 
-export function RemovedBubble({ bubbleStyle }) {
+/** Another member's deleted message opens the menu, because it can still be reported. */
+export function RemovedBubble({ message, label, isOwn, bubbleStyle }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  return (
+  const bubble = (
     <View style={[bubbleStyle, styles.bubble]}>
       <Icon name="cancel" size={sizes.iconSm} color="textSecondary" />
       <Text variant="small" color="textSecondary" style={styles.text}>
         {t('chat.preview.removed')}
       </Text>
     </View>
+  );
+  if (isOwn || !message.sender) {
+    return bubble;
+  }
+  return (
+    <MessagePressable message={message} label={label} style={styles.target}>
+      {bubble}
+    </MessagePressable>
   );
 }
 
@@ -27,6 +37,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: sizes.border,
     borderColor: colors.divider,
     backgroundColor: colors.transparent,
+  },
+  target: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
   },
   text: { flexShrink: 1 },
 }));

@@ -31,7 +31,7 @@ export function MessageMenu({
   const user = useCurrentUser();
   const deleteSheet = useSheet();
   const isOwn = message.sender?.id === user.id;
-  const canRespond = !isReadOnly && !message.outboxEntry;
+  const canRespond = !isReadOnly && !message.isRemoved && !message.outboxEntry;
   // An entry with a file may be stuck in its upload, which she can give up on.
   const canDiscard = isUnsent(message) || Boolean(message.outboxEntry?.file);
   const plainText = getPlainText(message);
