@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from posy.accounts.models import Block, User, UserState
@@ -12,8 +12,9 @@ def filter_visible_users(queryset: QuerySet[User], viewer: User) -> QuerySet[Use
     return (
         queryset.filter(state=UserState.VERIFIED)
         .filter(Q(suspended_until=None) | Q(suspended_until__lte=timezone.now()))
-        .exclude(id__in=Block.objects.filter(blocker=viewer).values("blocked_id"))
-        .exclude(id__in=Block.objects.filter(blocked=viewer).values("blocker_id"))
+        # As anti-joins these run after the cheaper filters; NOT IN would test every scanned row.
+        .exclude(Exists(Block.objects.filter(blocker=viewer, blocked=OuterRef("id"))))
+        .exclude(Exists(Block.objects.filter(blocker=OuterRef("id"), blocked=viewer)))
     )
 
 
