@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import { subscribe } from '../../services/realtime';
 import { logError } from '../../utils/logger';
+import { useNotificationsStore } from '../notifications/store/useNotificationsStore';
 import { useSettingsStore } from '../settings/store/useSettingsStore';
 import { selectPlansWithMember } from './store/planCache';
 import { scheduleReminders } from './store/reminderActions';
@@ -22,11 +23,16 @@ function reloadPlansWithMember({ userId }) {
 function updateReminders() {
   const { upcomingPlans } = usePlansStore.getState();
   const { notificationPreferences } = useSettingsStore.getState();
-  if (upcomingPlans) {
-    scheduleReminders(
-      notificationPreferences?.plans === false ? [] : upcomingPlans,
-    );
-  }
+  const isEnabled = notificationPreferences?.plans !== false;
+  scheduleReminders(isEnabled && upcomingPlans ? upcomingPlans : []);
+}
+
+function updateRemindersOnChange(store, field) {
+  return store.subscribe((state, previousState) => {
+    if (state[field] !== previousState[field]) {
+      updateReminders();
+    }
+  });
 }
 
 export function startSync({ stage }) {
@@ -42,12 +48,9 @@ export function startSync({ stage }) {
     subscribe('connected', reloadUpcomingPlans),
     subscribe('plan_update', ({ planId }) => reloadPlan(planId)),
     subscribe('user_unavailable', reloadPlansWithMember),
-    useSettingsStore.subscribe(updateReminders),
-    usePlansStore.subscribe((state, previousState) => {
-      if (state.upcomingPlans !== previousState.upcomingPlans) {
-        updateReminders();
-      }
-    }),
+    updateRemindersOnChange(usePlansStore, 'upcomingPlans'),
+    updateRemindersOnChange(useSettingsStore, 'notificationPreferences'),
+    updateRemindersOnChange(useNotificationsStore, 'permission'),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

@@ -2,11 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 
 import { dispatchEvent } from '../../services/realtime';
 import { getServices } from '../../services/registry';
+import { useSessionStore } from '../../store/sessionStore';
 import { apiFailure, mockApi, signInAs } from '../../testing';
+import { useNotificationsStore } from '../notifications/store/useNotificationsStore';
 import { useSettingsStore } from '../settings/store/useSettingsStore';
+import { usePlansStore } from './store/usePlansStore';
 import { startSync } from './sync';
 import { buildJoinedPlan, buildPage, buildPlan, HOST } from './testing';
-import { usePlansStore } from './store/usePlansStore';
 
 const plan = buildJoinedPlan({ startsAt: '2099-01-16T11:00:00Z' });
 let scheduledDates;
@@ -68,6 +70,36 @@ test('turning off Plan notifications cancels the reminders', async () => {
   useSettingsStore.setState({ notificationPreferences: { plans: false } });
 
   await waitForReminders({ 'another-feature': 'kept' });
+});
+
+test('granting the notification permission schedules the reminders', async () => {
+  // iOS refuses the reminders that are scheduled before she allows notifications.
+  scheduledDates.clear();
+
+  useNotificationsStore.setState({ permission: 'granted' });
+
+  await waitForReminders({
+    'plan-reminder:plan-1:24h': '2099-01-15T11:00:00.000Z',
+    'plan-reminder:plan-1:2h': '2099-01-16T09:00:00.000Z',
+  });
+});
+
+test('nothing is scheduled without the notification permission', async () => {
+  getServices().notifications.getPermission.mockResolvedValue('denied');
+
+  await useNotificationsStore.getState().refreshPermission();
+
+  await waitForReminders({ 'another-feature': 'kept' });
+});
+
+test('logging out leaves no reminder', async () => {
+  getServices().notifications.cancelAll.mockImplementation(async () =>
+    scheduledDates.clear(),
+  );
+
+  await useSessionStore.getState().clearSession();
+
+  await waitForReminders({});
 });
 
 test('a suspension cancels the reminders', async () => {

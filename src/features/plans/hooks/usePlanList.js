@@ -4,8 +4,10 @@ import { useAction } from '../../../hooks/useAction';
 import { useLoader } from '../../../hooks/useLoader';
 import { getListKey } from '../store/planCache';
 import { usePlansStore } from '../store/usePlansStore';
+import { useReloadOnEvents } from './useReloadOnEvents';
 
 const NO_PLANS = [];
+const RELOAD_EVENTS = ['connected'];
 
 /** `query` is the filters of the Plans tab or `{tab}`, and must be stable between renders. */
 export function usePlanList(query) {
@@ -15,6 +17,7 @@ export function usePlanList(query) {
   const request = useLoader(
     useCallback(() => loadList(query), [loadList, query]),
   );
+  useReloadOnEvents(RELOAD_EVENTS, request.reload);
   const nextPage = useAction(() => loadNextPage(query));
 
   return {

@@ -29,7 +29,7 @@ const QUERIES = {
   past: { tab: 'past' },
 };
 const EMPTY_ART = { hosting: ART.party, joined: ART.ticket, past: ART.camera };
-const RELOAD_EVENTS = ['plan_update', 'connected'];
+const RELOAD_EVENTS = ['plan_update'];
 const SCROLL_ANCHORING = { disabled: true };
 
 function renderPlan({ item: plan }) {

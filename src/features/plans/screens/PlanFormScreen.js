@@ -15,6 +15,7 @@ import {
   getTogetherValues,
   toPlanFields,
 } from '../model/planForm';
+import { requestReminderPermission } from '../store/reminderActions';
 import { usePlansStore } from '../store/usePlansStore';
 
 /** `source` is `{copiedPlanId}`, `{directChannelId}`, or absent for a blank form. */
@@ -32,6 +33,7 @@ function NewPlanForm({ source, title, ...formProps }) {
       vibeMode: values.vibeMode,
       ...source,
     });
+    requestReminderPermission();
     // She may have gone back while the request was running.
     if (!navigation.isFocused()) {
       return;

@@ -72,6 +72,21 @@ test('a Vibe group is sent without a time, spot or pin', async () => {
   });
 });
 
+test('creating a Plan asks for the notification permission', async () => {
+  mockApi({
+    'POST /plans': buildHostedPlan(),
+    'PATCH /plans/:id': buildHostedPlan(),
+  });
+  const { services, user } = await renderTogetherForm();
+  services.notifications.getPermission.mockResolvedValue('undetermined');
+
+  await user.press(await findButton('Create Plan'));
+
+  await waitFor(() =>
+    expect(services.notifications.requestPermission).toHaveBeenCalled(),
+  );
+});
+
 test('a retry repeats the client id', async () => {
   const api = mockApi({ 'POST /plans': networkFailure() });
   const { user } = await renderTogetherForm();

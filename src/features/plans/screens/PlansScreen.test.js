@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { dispatchEvent } from '../../../services/realtime';
 import {
   mockApi,
   networkFailure,
@@ -42,6 +43,16 @@ test('a card opens its Plan', async () => {
     name: 'PlanDetail',
     params: { planId: 'plan-1' },
   });
+});
+
+test('the list reloads when the app connects again', async () => {
+  await renderPlans(buildPage([buildPlan()]));
+  await findButton(/^Pancakes/);
+  mockApi({ 'GET /plans': buildPage([hike]) });
+
+  act(() => dispatchEvent({ type: 'connected' }));
+
+  expect(await findButton(/^Hike/)).toBeOnTheScreen();
 });
 
 test('a category chip filters on the server', async () => {

@@ -2,6 +2,7 @@ import { i18n } from '../../../i18n';
 import { getServices } from '../../../services/registry';
 import { showError, showSnackbar } from '../../../store/snackbarStore';
 import { logError } from '../../../utils/logger';
+import { useNotificationsStore } from '../../notifications/store/useNotificationsStore';
 import {
   buildReminders,
   CONFIRM_ACTION_ID,
@@ -13,8 +14,11 @@ import { usePlansStore } from './usePlansStore';
 // Runs are chained, so that an older one cannot schedule what a newer one has cancelled.
 let lastRun = Promise.resolve();
 
-async function replaceReminders(reminders) {
+async function replaceReminders(upcomingPlans) {
   const { notifications } = getServices();
+  // iOS refuses to schedule a notification without the permission.
+  const isPermitted = (await notifications.getPermission()) === 'granted';
+  const reminders = isPermitted ? buildReminders(upcomingPlans) : [];
   const obsoleteIds = (await notifications.getScheduledIds()).filter(
     id =>
       id.startsWith(REMINDER_ID_PREFIX) &&
@@ -28,12 +32,22 @@ async function replaceReminders(reminders) {
   }
 }
 
-/** Makes the phone's scheduled reminders match `upcomingPlans`. Never rejects. */
+/** Makes the phone's scheduled reminders match `upcomingPlans`, in the background. */
 export function scheduleReminders(upcomingPlans) {
-  lastRun = lastRun
-    .then(() => replaceReminders(buildReminders(upcomingPlans)))
-    .catch(logError);
-  return lastRun;
+  lastRun = lastRun.then(() => replaceReminders(upcomingPlans)).catch(logError);
+}
+
+/** Asks once, after she joins or creates a Plan, when its purpose is plain to her. Never rejects. */
+export async function requestReminderPermission() {
+  const { refreshPermission, requestPermission } =
+    useNotificationsStore.getState();
+  try {
+    if ((await refreshPermission()) === 'undetermined') {
+      await requestPermission();
+    }
+  } catch (error) {
+    logError(error);
+  }
 }
 
 /** Handles a press on a button of the "Still coming?" notification. Never rejects. */

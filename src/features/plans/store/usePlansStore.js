@@ -11,7 +11,7 @@ import {
   withUpcomingPlans,
 } from './planCache';
 
-const UPCOMING_KEY = 'upcoming';
+const UPCOMING_QUERY = { tab: 'upcoming' };
 
 // The latest operation per Plan id or list key. An older response must not overwrite its result.
 const latestOperations = new Map();
@@ -31,6 +31,15 @@ async function fetchPage(query, cursor) {
   return page.results.length === 0 && page.next
     ? fetchPage(query, page.next)
     : page;
+}
+
+/** Fetches pages from the first until the list holds `minimumCount` Plans or ends. */
+async function fetchList(query, minimumCount) {
+  let list = { plans: [] };
+  do {
+    list = withNextPage(list, await fetchPage(query, list.next));
+  } while (list.next && list.plans.length < minimumCount);
+  return list;
 }
 
 export const usePlansStore = createPersistedStore(
@@ -63,9 +72,11 @@ export const usePlansStore = createPersistedStore(
       async loadList(query) {
         const key = getListKey(query);
         const isLatest = beginOperation(key);
-        const page = await fetchPage(query);
+        // A shorter list would lose her scroll position.
+        const loadedCount = get().lists[key]?.plans.length ?? 0;
+        const list = await fetchList(query, loadedCount);
         if (isLatest() || !get().lists[key]) {
-          setList(key, { plans: page.results, next: page.next });
+          setList(key, list);
         }
       },
 
@@ -83,16 +94,17 @@ export const usePlansStore = createPersistedStore(
       },
 
       async loadUpcomingPlans() {
-        const isLatest = beginOperation(UPCOMING_KEY);
-        let list = { plans: [] };
-        do {
-          list = withNextPage(
-            list,
-            await fetchPage({ tab: UPCOMING_KEY }, list.next),
-          );
-        } while (list.next);
-        if (isLatest()) {
-          set(state => withUpcomingPlans(state, list.plans));
+        const isLatest = beginOperation(getListKey(UPCOMING_QUERY));
+        const { details } = get();
+        const { plans } = await fetchList(UPCOMING_QUERY, Infinity);
+        if (!isLatest()) {
+          return;
+        }
+        if (get().details === details) {
+          set(state => withUpcomingPlans(state, plans));
+        } else {
+          // A Plan changed during the request, so the response may predate a join or a departure.
+          await get().loadUpcomingPlans();
         }
       },
 

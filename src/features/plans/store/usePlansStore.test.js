@@ -13,6 +13,14 @@ const getStore = () => usePlansStore.getState();
 const getNearbyPlans = () =>
   getStore().lists[getListKey(DEFAULT_FILTERS)].plans;
 
+function createDeferred() {
+  let resolve;
+  const promise = new Promise(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
+
 beforeEach(() => {
   signInAs();
 });
@@ -43,18 +51,15 @@ test('a refused join refreshes the stale Plan', async () => {
 });
 
 test('a slow read does not overwrite a later write', async () => {
-  let resolveRead;
-  const readResponse = new Promise(resolve => {
-    resolveRead = resolve;
-  });
+  const readResponse = createDeferred();
   mockApi({
-    'GET /plans/:id': () => readResponse,
+    'GET /plans/:id': () => readResponse.promise,
     'POST /plans/:id/join': buildJoinedPlan(),
   });
   const read = getStore().loadPlan('plan-1');
   await getStore().joinPlan('plan-1');
 
-  resolveRead(buildPlan());
+  readResponse.resolve(buildPlan());
   await read;
 
   expect(getStore().details['plan-1'].myStatus).toBe('approved');
@@ -72,6 +77,38 @@ test('the next page adds each Plan once', async () => {
   await getStore().loadNextPage(DEFAULT_FILTERS);
 
   expect(getNearbyPlans().map(({ id }) => id)).toEqual(['plan-1', 'plan-2']);
+});
+
+test('a reload keeps the pages that she has scrolled through', async () => {
+  mockApi({
+    'GET /plans': ({ query }) =>
+      query.cursor
+        ? buildPage([buildPlan({ id: 'plan-2' })], 'cursor-3')
+        : buildPage([buildPlan()], 'cursor-2'),
+  });
+  await getStore().loadList(DEFAULT_FILTERS);
+  await getStore().loadNextPage(DEFAULT_FILTERS);
+
+  await getStore().loadList(DEFAULT_FILTERS);
+
+  expect(getNearbyPlans().map(({ id }) => id)).toEqual(['plan-1', 'plan-2']);
+});
+
+test('a slow read of her upcoming Plans does not restore one that she has left', async () => {
+  const staleResponse = createDeferred();
+  const responses = [staleResponse.promise, buildPage([])];
+  mockApi({
+    'GET /me/plans': () => responses.shift(),
+    'POST /plans/:id/leave': null,
+    'GET /plans/:id': buildPlan({ myStatus: 'left' }),
+  });
+  const read = getStore().loadUpcomingPlans();
+  await getStore().leavePlan('plan-1');
+
+  staleResponse.resolve(buildPage([buildJoinedPlan()]));
+  await read;
+
+  expect(getStore().upcomingPlans).toEqual([]);
 });
 
 test('an empty page is skipped', async () => {

@@ -5,10 +5,9 @@ import { ART } from '../../../../assets/art';
 import { Button, ConfirmSheet } from '../../../../components/common';
 import { useAction } from '../../../../hooks/useAction';
 import { useServices } from '../../../../services/ServicesContext';
-import { logError } from '../../../../utils/logger';
-import { useNotificationsStore } from '../../../notifications/store/useNotificationsStore';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 import { getViewerState } from '../../model/planState';
+import { requestReminderPermission } from '../../store/reminderActions';
 import { usePlansStore } from '../../store/usePlansStore';
 import { VerificationSheet } from '../VerificationSheet';
 
@@ -24,15 +23,6 @@ function getJoinLabelKey(plan) {
   return plan.autoApprove ? 'plans.actions.join' : 'plans.actions.request';
 }
 
-/** Approvals and reminders arrive as notifications, so a join is the moment to ask. */
-async function requestNotificationPermission() {
-  const { refreshPermission, requestPermission } =
-    useNotificationsStore.getState();
-  if ((await refreshPermission()) === 'undetermined') {
-    await requestPermission();
-  }
-}
-
 /** Stays mounted in every state, so that its sheets can finish closing after a join. */
 export function JoinButtons({ plan }) {
   const { t } = useTranslation();
@@ -46,7 +36,7 @@ export function JoinButtons({ plan }) {
   async function joinPlan() {
     await sendJoin(plan.id);
     haptics.playSuccess();
-    requestNotificationPermission().catch(logError);
+    requestReminderPermission();
   }
   const join = useAction(joinPlan);
 
