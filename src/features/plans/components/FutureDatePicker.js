@@ -1,19 +1,25 @@
-import { addDays } from 'date-fns';
-import { useState } from 'react';
+import { addDays, startOfMinute } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import rules from '../../../constants/rules.json';
 import { getLocale } from '../../../i18n/format';
 import { useServices } from '../../../services/ServicesContext';
 
-/** The platform's picker, open while mounted, bounded to the dates that a Plan may have. */
-export function FutureDatePicker({ mode, title, value, onChange, onClose }) {
+/** The platform's picker, bounded to the dates that a Plan may have. */
+export function FutureDatePicker({
+  visible,
+  mode,
+  title,
+  value,
+  onChange,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const [now] = useState(() => new Date());
+  const now = startOfMinute(new Date());
   return (
     <DateTimePicker
-      visible
+      visible={visible}
       mode={mode}
       title={title}
       value={value ?? now}

@@ -41,7 +41,7 @@ export function ProfileCard({ profile, trailing, children }) {
           />
           <View style={styles.texts}>
             <Text variant="item" numberOfLines={1}>
-              {t('plans.people.nameAndAge', {
+              {t('profile.nameAndAge', {
                 name: profile.firstName,
                 age: profile.age,
               })}

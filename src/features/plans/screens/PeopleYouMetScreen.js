@@ -16,6 +16,7 @@ import { useLoader } from '../../../hooks/useLoader';
 import { formatLongDate } from '../../../i18n/format';
 import { CategoryArt } from '../components/CategoryArt';
 import { PersonMetCard } from '../components/PersonMetCard';
+import { ScreenFooter } from '../components/ScreenFooter';
 import { usePlan } from '../hooks/usePlan';
 import { useReloadOnEvents } from '../hooks/useReloadOnEvents';
 import { usePlansStore } from '../store/usePlansStore';
@@ -55,7 +56,7 @@ export function PeopleYouMetScreen({ navigation, route }) {
                 size={sizes.avatarLg}
                 borderRadius={radius.lg}
               />
-              <Text variant="heading" align="center">
+              <Text role="heading" variant="heading" align="center">
                 {plan.title}
               </Text>
               <Text variant="captionStrong" color="primary" align="center">
@@ -72,14 +73,15 @@ export function PeopleYouMetScreen({ navigation, route }) {
         </ScrollView>
       </ScreenState>
       {request.data && (
-        <Button
-          icon="calendar-refresh-outline"
-          label={t('plans.actions.planAgain')}
-          onPress={() =>
-            navigation.navigate('PlanForm', { copyPlanId: planId })
-          }
-          style={styles.footer}
-        />
+        <ScreenFooter style={styles.footer}>
+          <Button
+            icon="calendar-refresh-outline"
+            label={t('plans.actions.planAgain')}
+            onPress={() =>
+              navigation.navigate('PlanForm', { copyPlanId: planId })
+            }
+          />
+        </ScreenFooter>
       )}
     </Screen>
   );
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.ms, padding: spacing.md, paddingTop: spacing.sm },
   plan: { alignItems: 'center', gap: spacing.xs },
   intro: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
-  footer: { marginHorizontal: spacing.md, marginVertical: spacing.ms },
+  footer: { paddingHorizontal: spacing.md },
 });

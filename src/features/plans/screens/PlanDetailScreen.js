@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../../components/common';
 import { sizes } from '../../../constants/theme';
@@ -16,6 +17,7 @@ const OPAQUE_HEADER_OFFSET = sizes.art;
 
 export function PlanDetailScreen({ route }) {
   const { plan, request } = usePlan(route.params.planId);
+  const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const sheet = useSheetTarget();
   const openSheet = name =>
@@ -40,6 +42,7 @@ export function PlanDetailScreen({ route }) {
             }
             refreshControl={
               <RefreshControl
+                progressViewOffset={insets.top}
                 refreshing={request.isRefreshing}
                 onRefresh={request.refresh}
               />

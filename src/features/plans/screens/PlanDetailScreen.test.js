@@ -35,6 +35,11 @@ test.each([
     'Leave the waitlist',
   ],
   ['invited', { myStatus: 'invited' }, 'Accept invitation'],
+  [
+    'invited but full',
+    { state: 'full', myStatus: 'invited' },
+    "I can't make it",
+  ],
   ['left', { myStatus: 'left' }, 'Request to join'],
   ['declined', { myStatus: 'declined' }, 'Find a Plan'],
   ['cancelled', { state: 'cancelled' }, 'Find a Plan'],

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ART } from '../../../../assets/art';
 import {
   Banner,
   ConfirmSheet,
@@ -66,6 +67,7 @@ export function JoinRequests({ plan }) {
         destructive
         visible={declineSheet.visible}
         onClose={declineSheet.close}
+        art={ART.door}
         title={t('plans.requests.declineTitle', {
           name: declineSheet.target?.firstName,
         })}

@@ -7,10 +7,9 @@ import { useAction } from '../../../../hooks/useAction';
 import { useServices } from '../../../../services/ServicesContext';
 import { useCurrentUser } from '../../../../store/sessionStore';
 import { showError, showSnackbar } from '../../../../store/snackbarStore';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatLocation, formatShareMessage } from '../../model/planText';
 
-function Tool({ icon, label, onPress }) {
+function ToolRow({ icon, label, onPress }) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.tool}>
@@ -18,6 +17,7 @@ function Tool({ icon, label, onPress }) {
       <Text variant="smallStrong" style={styles.label}>
         {label}
       </Text>
+      <Icon name="chevron-right" color="textSecondary" />
     </Touchable>
   );
 }
@@ -25,7 +25,6 @@ function Tool({ icon, label, onPress }) {
 export function MeetupTools({ plan }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
   const { calendar, share, system } = useServices();
   const viewerId = useCurrentUser().id;
 
@@ -58,13 +57,13 @@ export function MeetupTools({ plan }) {
   );
 
   return (
-    <View style={[styles.tools, !isNarrow && styles.row]}>
-      <Tool
+    <View style={styles.tools}>
+      <ToolRow
         icon="calendar-plus"
         label={t('plans.detail.addToCalendar')}
         onPress={addEvent.run}
       />
-      <Tool
+      <ToolRow
         icon="shield-check-outline"
         label={t('plans.detail.tellSomeone')}
         onPress={sharePlan.run}
@@ -75,16 +74,13 @@ export function MeetupTools({ plan }) {
 
 const useStyles = createStyles(({ colors }) => ({
   tools: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
   tool: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.ms,
     padding: spacing.ms,
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
 }));

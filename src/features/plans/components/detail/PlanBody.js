@@ -63,7 +63,6 @@ export function PlanBody({ plan, request, onConfirmLeave }) {
       {isAttending && isHost(plan) && !hasStarted(plan) && (
         <JoinRequests plan={plan} />
       )}
-
       {isAttending && !plan.vibeMode && <MeetupTools plan={plan} />}
       <PlanMembers plan={plan} />
     </View>

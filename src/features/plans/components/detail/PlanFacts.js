@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconTile, Text } from '../../../../components/common';
-import { sizes, spacing } from '../../../../constants/theme';
+import { sizes, spacing, useTheme } from '../../../../constants/theme';
 import { formatLongDate } from '../../../../i18n/format';
 import { getViewerState } from '../../model/planState';
 import { formatArea, formatTimeRange } from '../../model/planText';
@@ -16,6 +16,9 @@ const STATES_THAT_CAN_GET_A_SEAT = [
 ];
 
 function Fact({ icon, title, detail, detailIcon }) {
+  // The icon is centred on the first line of `detail`.
+  const lineHeight =
+    useTheme().typography.small.lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={styles.fact}>
       <IconTile name={icon} size={sizes.touchTarget} />
@@ -30,6 +33,7 @@ function Fact({ icon, title, detail, detailIcon }) {
                 name={detailIcon}
                 size={sizes.iconXs}
                 color="textSecondary"
+                style={{ marginTop: (lineHeight - sizes.iconXs) / 2 }}
               />
             )}
             <Text variant="small" color="textSecondary" style={styles.texts}>
@@ -101,5 +105,5 @@ const styles = StyleSheet.create({
   facts: { gap: spacing.ms },
   fact: { flexDirection: 'row', gap: spacing.ms },
   texts: { flex: 1, justifyContent: 'center' },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  detail: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../../../components/common';
-import { createStyles, sizes, spacing } from '../../../../constants/theme';
 import { useAction } from '../../../../hooks/useAction';
 import { getViewerState, hasSeat } from '../../model/planState';
 import { usePlansStore } from '../../store/usePlansStore';
 import { FollowUpButtons } from '../FollowUpButtons';
+import { ScreenFooter } from '../ScreenFooter';
 import { JoinButtons } from './JoinButtons';
 
 const WITHDRAW_LABEL_KEYS = {
@@ -19,20 +18,20 @@ const CLOSED_STATES = ['cancelled', 'past', 'started', 'declined', 'removed'];
 
 export function PlanFooter({ plan, onConfirmLeave }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const leavePlan = usePlansStore(state => state.leavePlan);
   const withdraw = useAction(() => leavePlan(plan.id));
   const viewerState = getViewerState(plan);
-  const isPast = viewerState === 'past';
+  const isJoiningClosed = CLOSED_STATES.includes(viewerState);
+  const withdrawLabelKey = WITHDRAW_LABEL_KEYS[plan.myStatus];
 
   return (
-    <View style={styles.footer}>
+    <ScreenFooter>
       <JoinButtons plan={plan} />
-      {WITHDRAW_LABEL_KEYS[viewerState] && (
+      {withdrawLabelKey && !isJoiningClosed && (
         <Button
           variant="outline"
-          label={t(WITHDRAW_LABEL_KEYS[viewerState])}
+          label={t(withdrawLabelKey)}
           loading={withdraw.isPending}
           // A waitlist position cannot be regained, so she is asked first.
           onPress={
@@ -40,7 +39,9 @@ export function PlanFooter({ plan, onConfirmLeave }) {
           }
         />
       )}
-      {hasSeat(plan) && isPast && <FollowUpButtons planId={plan.id} />}
+      {hasSeat(plan) && viewerState === 'past' && (
+        <FollowUpButtons planId={plan.id} />
+      )}
       {hasSeat(plan) && (
         <Button
           icon="chat-outline"
@@ -50,23 +51,13 @@ export function PlanFooter({ plan, onConfirmLeave }) {
           }
         />
       )}
-      {!hasSeat(plan) && CLOSED_STATES.includes(viewerState) && (
+      {!hasSeat(plan) && isJoiningClosed && (
         <Button
           variant="secondary"
           label={t('plans.actions.browse')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Plans' })}
         />
       )}
-    </View>
+    </ScreenFooter>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  footer: {
-    gap: spacing.sm,
-    paddingVertical: spacing.ms,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.divider,
-  },
-}));

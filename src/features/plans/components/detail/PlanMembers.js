@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ART } from '../../../../assets/art';
 import {
   AvatarStack,
   ConfirmSheet,
@@ -99,6 +100,7 @@ export function PlanMembers({ plan }) {
         destructive
         visible={removeSheet.visible}
         onClose={removeSheet.close}
+        art={ART.door}
         title={t('plans.members.removeTitle', {
           name: removeSheet.target?.firstName,
         })}

@@ -13,59 +13,66 @@ import {
 import { CATEGORIES } from '../../model/categories';
 import { CategoryArt } from '../CategoryArt';
 
-const LARGE_FONT_SCALE = 1.2;
+// Below this window width, at the default text size, a third column would break the longer names.
+const MIN_THREE_COLUMN_WIDTH = 320;
+
+function CategoryTile({ category, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <CategoryArt
+        category={category}
+        size={sizes.touchTarget}
+        borderRadius={radius.sm}
+      />
+      <Text
+        variant="smallStrong"
+        color={isSelected ? 'primary' : 'text'}
+        align="center"
+      >
+        {t(`plans.categories.${category}`)}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function CategoryField({ control }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field } = useController({ control, name: 'category' });
-  const columnCount =
-    useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth =
+    width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.3%';
   const label = t('plans.form.category');
 
   return (
     <FieldFrame label={label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {CATEGORIES.map(category => {
-          const isSelected = category === field.value;
-          return (
-            <Touchable
-              key={category}
-              role="radio"
-              aria-checked={isSelected}
+        {CATEGORIES.map(category => (
+          <View key={category} style={[styles.cell, { width: cellWidth }]}>
+            <CategoryTile
+              category={category}
+              isSelected={category === field.value}
               onPress={() => field.onChange(category)}
-              style={[
-                styles.option,
-                { flexBasis: `${90 / columnCount}%` },
-                isSelected && styles.selected,
-              ]}
-            >
-              <CategoryArt
-                category={category}
-                size={sizes.touchTarget}
-                borderRadius={radius.sm}
-              />
-              <Text
-                variant="smallStrong"
-                color={isSelected ? 'primary' : 'text'}
-                align="center"
-              >
-                {t(`plans.categories.${category}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+            />
+          </View>
+        ))}
       </View>
     </FieldFrame>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-
-  option: {
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  tile: {
     flexGrow: 1,
-
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

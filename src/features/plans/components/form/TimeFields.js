@@ -46,15 +46,14 @@ function TimeField({
         error={getFieldErrorMessage(controller.fieldState.error)}
         onPress={() => setIsPickerVisible(true)}
       />
-      {isPickerVisible && (
-        <FutureDatePicker
-          mode="datetime"
-          title={label}
-          value={value ?? suggestion}
-          onChange={date => onChange(startOfMinute(date))}
-          onClose={() => setIsPickerVisible(false)}
-        />
-      )}
+      <FutureDatePicker
+        visible={isPickerVisible}
+        mode="datetime"
+        title={label}
+        value={value ?? suggestion}
+        onChange={date => onChange(startOfMinute(date))}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </View>
   );
 }

@@ -52,15 +52,14 @@ export function DateFilterSheet({ visible, value, onChange, onClose }) {
           />
         </SheetRows>
       </BottomSheet>
-      {isPickerVisible && (
-        <FutureDatePicker
-          mode="date"
-          title={t('plans.filters.pickDate')}
-          value={chosenDay}
-          onChange={day => onChange(day.toISOString())}
-          onClose={() => setIsPickerVisible(false)}
-        />
-      )}
+      <FutureDatePicker
+        visible={isPickerVisible}
+        mode="date"
+        title={t('plans.filters.pickDate')}
+        value={chosenDay}
+        onChange={day => onChange(day.toISOString())}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </>
   );
 }

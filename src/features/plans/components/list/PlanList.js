@@ -22,12 +22,16 @@ const { defaultRadiusKm, maxRadiusKm } = rules.limits;
 // A refresh may insert rows above the first, which should then be in view.
 const SCROLL_ANCHORING = { disabled: true };
 
+function DayHeading({ date }) {
+  // FlashList keeps its rows when the language changes, so each row subscribes itself.
+  useTranslation();
+  return <SectionTitle style={styles.day}>{formatDay(date)}</SectionTitle>;
+}
+
 function renderRow({ item }) {
   switch (item.type) {
     case 'day':
-      return (
-        <SectionTitle style={styles.day}>{formatDay(item.date)}</SectionTitle>
-      );
+      return <DayHeading date={item.date} />;
     case 'promotion':
       return <PromotionCard style={styles.card} />;
     default:
