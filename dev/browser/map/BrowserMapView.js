@@ -24,9 +24,7 @@ function MapSurface({
   radiusKm = 8,
   pins = [],
   movablePin,
-  isInteractive = true,
   onPinPress,
-  onPress,
   onMovablePinChange,
 }) {
   const [camera, setCamera] = useCamera(center, radiusKm);
@@ -69,7 +67,6 @@ function MapSurface({
         x: clientX - left,
         y: clientY - top,
       });
-      onPress?.(coordinate);
       onMovablePinChange?.(coordinate);
     }
   }
@@ -82,7 +79,6 @@ function MapSurface({
   return (
     <div
       className="map"
-      style={{ pointerEvents: isInteractive ? 'auto' : 'none' }}
       onPointerDown={handlePointerDown}
       onPointerMove={handlePointerMove}
       onWheel={handleWheel}

@@ -25,9 +25,7 @@ export function MapView({
   radiusKm = DEFAULT_RADIUS_KM,
   pins = [],
   movablePin,
-  isInteractive = true,
   onPinPress,
-  onPress,
   onMovablePinChange,
   accessibilityLabel,
   style,
@@ -47,16 +45,14 @@ export function MapView({
   }, [region]);
 
   function handlePress(event) {
-    // Apple Maps also reports a press on a pin as a press on the map.
+    // Android also reports a press on a pin as a press on the map.
     if (event.nativeEvent.action !== 'marker-press') {
-      const coordinate = getEventCoordinate(event);
-      onPress?.(coordinate);
-      onMovablePinChange?.(coordinate);
+      onMovablePinChange?.(getEventCoordinate(event));
     }
   }
 
   return (
-    <View style={[styles.frame, !isInteractive && styles.static, style]}>
+    <View style={[styles.frame, style]}>
       <NativeMapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
@@ -85,5 +81,4 @@ export function MapView({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  static: { pointerEvents: 'none' },
 });

@@ -30,15 +30,15 @@ test('reports the id of a pressed pin', () => {
   expect(onPinPress).toHaveBeenCalledWith('plan-1');
 });
 
-test('does not report a press on a pin as a press on the map', () => {
-  const onPress = jest.fn();
-  render(createMap({ onPress }));
+test('does not move the movable pin when a pin is pressed', () => {
+  const onMovablePinChange = jest.fn();
+  render(createMap({ movablePin: PIN, onMovablePinChange }));
 
   fireEvent.press(screen.getByLabelText('Map'), {
     nativeEvent: { ...COORDINATE_EVENT, action: 'marker-press' },
   });
 
-  expect(onPress).not.toHaveBeenCalled();
+  expect(onMovablePinChange).not.toHaveBeenCalled();
 });
 
 test.each([
