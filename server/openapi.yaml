@@ -1110,7 +1110,8 @@ paths:
   /plans:
     get:
       operationId: listPlans
-      description: List upcoming meetups by start time, or Vibe groups by distance.
+      description: List meetups by start, or Vibe groups by distance. A page may be
+        short or empty.
       parameters:
       - in: query
         name: category
@@ -1934,7 +1935,7 @@ components:
       type: object
       properties:
         user:
-          $ref: '#/components/schemas/UserSummary'
+          $ref: '#/components/schemas/BlockedUser'
         createdAt:
           type: string
           format: date-time
@@ -1971,6 +1972,19 @@ components:
             $ref: '#/components/schemas/SharedPlan'
       required:
       - sharedPlans
+    BlockedUser:
+      type: object
+      description: Holds no photo, because the blocked member may have blocked the
+        caller too.
+      properties:
+        id:
+          type: string
+          format: uuid
+        firstName:
+          type: string
+      required:
+      - firstName
+      - id
     Channel:
       type: object
       properties:

@@ -1,6 +1,5 @@
 from rest_framework import serializers
 
-from posy.accounts.serializers import UserSummarySerializer
 from posy.common import limits
 from posy.common.fields import TextField
 from posy.moderation.models import AppealStatus, Reason
@@ -32,8 +31,15 @@ class BlockInputSerializer(serializers.Serializer):
     user_id = serializers.UUIDField()
 
 
+class BlockedUserSerializer(serializers.Serializer):
+    """Holds no photo, because the blocked member may have blocked the caller too."""
+
+    id = serializers.UUIDField()
+    first_name = serializers.CharField()
+
+
 class BlockSerializer(serializers.Serializer):
-    user = UserSummarySerializer(source="blocked")
+    user = BlockedUserSerializer(source="blocked")
     created_at = serializers.DateTimeField()
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from posy.accounts.tests.factories import UserFactory
+from posy.accounts.tests.helpers import create_photos
 from posy.discovery.tests.factories import create_mutual_match
 from posy.moderation.services.blocks import create_block
 from posy.moderation.tests.helpers import get_frames, get_notification_kinds
@@ -112,6 +113,14 @@ def test_list_holds_only_her_own_blocks(api_client, blocker, blocked):
     results = api_client(blocker).get("/blocks").json()["results"]
 
     assert [block["user"]["firstName"] for block in results] == ["Kim"]
+
+
+def test_blocking_back_does_not_disclose_the_blockers_photo(api_client, blocker, blocked):
+    create_photos(blocker, 1, is_approved=True)
+    create_block(blocker=blocker, blocked_id=blocked.id)
+    create_block(blocker=blocked, blocked_id=blocker.id)
+
+    assert "/media/" not in api_client(blocked).get("/blocks").text
 
 
 @pytest.mark.parametrize("block_count", [1, 10])

@@ -25,13 +25,7 @@ function BlockRow({ block: { user, createdAt }, onUnblock }) {
   const name = user.firstName || t('common.deletedMember');
   return (
     <ListRow
-      leading={
-        <Avatar
-          uri={user.avatarUrl}
-          name={user.firstName}
-          size={sizes.headerButton}
-        />
-      }
+      leading={<Avatar name={user.firstName} size={sizes.headerButton} />}
       title={name}
       subtitle={t('safety.blocked.since', { date: formatDate(createdAt) })}
       accessory={

@@ -5,7 +5,7 @@ import { BlockedMembersScreen } from './BlockedMembersScreen';
 
 function buildBlock(firstName) {
   return {
-    user: { id: firstName, firstName, avatarUrl: null },
+    user: { id: firstName, firstName },
     createdAt: '2027-01-11T12:00:00Z',
   };
 }

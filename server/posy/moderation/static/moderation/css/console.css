@@ -297,4 +297,14 @@ dialog h2 {
   .page-header > .grow {
     flex-basis: 13rem;
   }
+
+  /* A title between two buttons takes its own row. */
+  .page-header:has(> .square) {
+    justify-content: space-between;
+  }
+
+  .page-header > .square + .grow:not(:last-child) {
+    flex-basis: 100%;
+    order: 1;
+  }
 }

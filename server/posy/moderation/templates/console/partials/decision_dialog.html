@@ -4,7 +4,7 @@
     {% csrf_token %}
     {% if report_ids %}<input type="hidden" name="report_ids" value="{{ report_ids }}">{% endif %}
     <div class="stack tight">
-      <h2 id="{{ action }}-title">{{ label }}{% if action != "remove" %} <bdi>{{ member.first_name }}</bdi>{% endif %}</h2>
+      <h2 id="{{ action }}-title">{{ label }}{% if action != "remove" %} <bdi>{{ member.first_name|default:"this member" }}</bdi>{% endif %}</h2>
       <p class="secondary">{{ explanation }}</p>
     </div>
     {% if action != "remove" %}{% include "console/partials/reason_options.html" with layout="two-columns" %}{% endif %}

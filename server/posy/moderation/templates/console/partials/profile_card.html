@@ -8,5 +8,5 @@
       {% for interest in member.interests %}<span class="badge">{{ interest|humanize_key }}</span>{% endfor %}
     </div>
   {% endif %}
-  {% if not photos and not member.bio and not member.interests %}<p class="secondary">There is nothing on this profile.</p>{% endif %}
+  {% if not photos and not member.bio and not member.interests %}<p class="secondary">{% if member.state == "deleted" %}Her profile was deleted with her account.{% else %}There is nothing on this profile.{% endif %}</p>{% endif %}
 </section>

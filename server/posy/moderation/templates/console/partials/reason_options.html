@@ -1,5 +1,5 @@
 <fieldset>
-  <legend>Reason, which she will see</legend>
+  <legend>Reason{% if member.state != "deleted" %}, which she will see{% endif %}</legend>
   <div class="options {{ layout }}">
     {% for value, label in reasons %}
       <label class="checkbox option">
