@@ -6,11 +6,14 @@ import {
   expect,
   test,
 } from '../support';
+import { createFriends, postTexts, sendEvents } from '../support/chat';
 import {
   CONSOLE_VIEWPORT,
   openQueueItem,
   signInToConsole,
 } from '../support/console';
+import { startEmptyServer } from '../support/emptyServer';
+import { createPlan } from '../support/plans';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -72,18 +75,59 @@ test.describe('console', () => {
     await captureDialog(page, 'reports-ban', 'b');
     await page.setViewportSize(PHONE_VIEWPORT);
     await capturePage(page, 'reports-review-phone');
-    await page.setViewportSize(CONSOLE_VIEWPORT);
+  });
 
-    // Other areas' screenshots need the items of the remaining queues.
-    await openQueueItem(page, 'Messages', 'Kim');
-    await page.getByRole('button', { name: 'Dismiss' }).click();
-    await expect(page.getByRole('status')).toBeVisible();
-    await capturePage(page, 'messages-empty');
+  test('empty pages', async ({ page }) => {
+    const { url, stopServer } = await startEmptyServer();
+    const slugs = [
+      ...Object.keys(QUEUE_ITEMS).map(title => title.toLowerCase()),
+      'members',
+      'blocked-terms',
+      'promotions',
+    ];
+    try {
+      await signInToConsole(page, url);
+      await capturePage(page, 'overview-empty');
+      for (const slug of slugs) {
+        await page.goto(`${url}/console/${slug}`);
+        await capturePage(page, `${slug}-empty`);
+      }
+      // Signing in is an entry, so only a filter empties the log.
+      await page.goto(`${url}/console/audit-log?action=ban`);
+      await capturePage(page, 'audit-log-empty');
+    } finally {
+      await stopServer();
+    }
+  });
+
+  test('reports about a deleted member', async ({ page }) => {
+    const { ana: reporter, bea: target, channelId } = await createFriends();
+    await postTexts(reporter, channelId, ["Sorry, I can't come on Friday."]);
+    const message = await postTexts(target, channelId, ["You'll regret that."]);
+    await sendEvents(target, [{ type: 'delete', messageId: message.id }]);
+    const plan = await createPlan(target);
+    for (const subject of [{ messageId: message.id }, { planId: plan.id }]) {
+      await reporter.api.post('/reports', {
+        targetUserId: target.id,
+        reason: 'safety',
+        ...subject,
+      });
+    }
+    await target.api.delete('/me');
+
+    await signInToConsole(page);
+    await page.goto(`${API_URL}/console/reports/${target.id}`);
+    await capturePage(page, 'reports-review-deleted');
+    await captureDialog(page, 'reports-ban-deleted', 'b');
+    for (const key of ['b', '1', 'Enter']) {
+      await page.keyboard.press(key);
+    }
+    await expect(page.getByRole('status')).toContainText('was banned');
+    await capturePath(page, 'member-deleted', `/console/members/${target.id}`);
   });
 
   test('management', async ({ page }) => {
     await signInToConsole(page);
-    await capturePath(page, 'members-empty', '/console/members');
     await capturePath(page, 'members-none', '/console/members?query=Xq');
     await capturePath(page, 'members', '/console/members?query=V');
     await page.getByRole('link', { name: 'Vera,' }).click();
@@ -98,11 +142,6 @@ test.describe('console', () => {
     await capturePage(page, 'promotion-refused');
     await capturePath(page, 'promotion-new', '/console/promotions/new');
     await capturePath(page, 'audit-log', '/console/audit-log');
-    await capturePath(
-      page,
-      'audit-log-empty',
-      '/console/audit-log?action=delete_promotion',
-    );
   });
 });
 

@@ -1,15 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { anonymousApi } from './api';
 import { API_URL } from './environment';
 
 export const CONSOLE_VIEWPORT = { width: 1366, height: 860 };
 
-/** Signs in through the console's form, as a new moderator by default. */
-export async function signInToConsole(page, credentials) {
-  const { email, password, code } =
-    credentials ?? (await anonymousApi.post('/dev/moderators'));
-  await page.goto(`${API_URL}/console/`);
+/** Signs in through the console's form as a new moderator. */
+export async function signInToConsole(page, serverUrl = API_URL) {
+  const response = await page.request.post(`${serverUrl}/dev/moderators`);
+  const { email, password, code } = await response.json();
+  await page.goto(`${serverUrl}/console/`);
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await page.getByLabel('Authenticator code').fill(code);

@@ -1,4 +1,4 @@
-/** Recreates the test database with demo data, then runs the server and, with Redis, a worker. */
+/** Recreates the test database (with demo data unless `--empty`), then runs the server and, with Redis, a worker. */
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const concurrently = require('concurrently');
@@ -36,7 +36,14 @@ function recreateDatabase() {
 recreateDatabase();
 fs.rmSync(MEDIA_ROOT, { recursive: true, force: true });
 runCommand('poetry', [...POETRY_RUN, 'python', 'manage.py', 'migrate', '-v0']);
-runCommand('poetry', [...POETRY_RUN, 'python', 'manage.py', 'load_demo_data']);
+if (!process.argv.includes('--empty')) {
+  runCommand('poetry', [
+    ...POETRY_RUN,
+    'python',
+    'manage.py',
+    'load_demo_data',
+  ]);
+}
 
 const commands = [
   { name: 'server', command: `python -m config.server --port ${SERVER_PORT}` },
