@@ -85,7 +85,11 @@ export const darkColors = {
 
 export const gradients = {
   premium: ['#D12A45', '#8A2387'],
-  photoScrim: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.95)'],
+  // Eased, because a linear fade shows a line at each end. `photoScrim` continues it.
+  photoFade: [0, 0.08, 0.3, 0.56, 0.74, 0.82].map(
+    alpha => `rgba(27, 16, 32, ${alpha})`,
+  ),
+  photoScrim: ['rgba(27, 16, 32, 0.82)', 'rgba(27, 16, 32, 0.98)'],
   peach: ['#FFE3D3', '#FFB3A7'],
   sky: ['#DDEBFF', '#AFC2FA'],
   sun: ['#FFF1C2', '#FFD08A'],

@@ -9,17 +9,16 @@ export const MAX_CAPTION_FONT_SCALE = 1.3;
 /** Darkens the bottom of a photo enough for white text to be legible on a white photo. */
 export function PhotoCaption({ fadeHeight, style, children }) {
   const { Gradient } = useServices();
-  const { colors, gradients } = useTheme();
-  const [clear, opaque] = gradients.photoScrim;
+  const { gradients } = useTheme();
 
   return (
     <View pointerEvents="box-none">
       <Gradient
-        colors={[clear, colors.mediaScrim]}
+        colors={gradients.photoFade}
         pointerEvents="none"
         style={{ height: fadeHeight }}
       />
-      <Gradient colors={[colors.mediaScrim, opaque]} style={style}>
+      <Gradient colors={gradients.photoScrim} style={style}>
         {children}
       </Gradient>
     </View>

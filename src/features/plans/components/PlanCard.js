@@ -15,7 +15,7 @@ import {
   formatWeekdayTime,
   joinDetails,
 } from '../../../i18n/format';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { getStatusBadge } from '../model/badges';
 import { isClosed } from '../model/planState';
 import { formatArea, formatSeats } from '../model/planText';

@@ -18,7 +18,7 @@ import { PlanList } from '../components/list/PlanList';
 import { PlanMap } from '../components/list/PlanMap';
 import { PlanListSkeleton } from '../components/PlanListSkeleton';
 import { VerificationSheet } from '../components/VerificationSheet';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { usePlanList } from '../hooks/usePlanList';
 import { useVerificationGate } from '../hooks/useVerificationGate';
 import { DEFAULT_FILTERS } from '../model/filters';
