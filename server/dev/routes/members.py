@@ -9,8 +9,8 @@ from dev.demo.members import TEST_LOGINS
 from dev.member_factory import create_member
 from dev.views import DevView
 from posy.accounts.authentication import create_session_token
-from posy.accounts.serializers import MeSerializer
 from posy.accounts.models import User
+from posy.accounts.serializers import MeSerializer
 
 
 def respond_with_session(user: User) -> Response:
