@@ -4,6 +4,7 @@ from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
 from posy.accounts.authentication import create_session_token
+from posy.common.blocked_terms import clear_term_cache
 from posy.common.rate_limits import get_rate_limiter
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -15,6 +16,7 @@ def isolate_storage(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     settings.INBOX_ROOT = tmp_path / "inbox"
     cache.clear()
+    clear_term_cache()
     get_rate_limiter().storage.reset()
 
 

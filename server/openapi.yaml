@@ -3449,6 +3449,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/PlanHost'
           nullable: true
+          readOnly: true
         hasSpot:
           type: boolean
           readOnly: true
@@ -3477,7 +3478,6 @@ components:
           description: Starts at 1.
         hasBlockedMember:
           type: boolean
-          readOnly: true
           description: Whether a member whom she has blocked has a seat.
       required:
       - approvedCount
@@ -3522,7 +3522,6 @@ components:
           readOnly: true
         hostedCount:
           type: integer
-          readOnly: true
           description: Her Plans that took place.
       required:
       - avatarUrl

@@ -2,6 +2,7 @@ from datetime import datetime
 
 from django.db import transaction
 
+from posy.plans.aggregates import PlanAggregate
 from posy.plans.models import Plan
 from posy.plans.services.hosting import update_plan_channel
 
@@ -13,4 +14,4 @@ def reschedule_plan(plan: Plan, starts_at: datetime) -> None:
         plan.ends_at += starts_at - plan.starts_at
     plan.starts_at = starts_at
     plan.save(update_fields=["starts_at", "ends_at"])
-    update_plan_channel(plan)
+    update_plan_channel(PlanAggregate(plan))

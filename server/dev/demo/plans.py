@@ -41,9 +41,10 @@ def create_demo_meetup(members: DemoMembers, entry: dict[str, Any]) -> None:
 def create_demo_plan(members: DemoMembers, entry: dict[str, Any]) -> Plan:
     host = members.get_by_name(entry["host"])
     draft = {name: value for name, value in entry.items() if name in DRAFT_FIELDS}
-    plan, _ = services.create_plan(
+    aggregate, _ = services.create_plan(
         host=host, client_id=uuid4(), draft=cast(services.PlanDraft, draft)
     )
+    plan = aggregate.plan
     for user in map(members.get_by_name, entry["members"]):
         services.join_plan(user=user, plan_id=plan.id)
         services.approve_join_request(host=host, plan_id=plan.id, user_id=user.id)

@@ -1,10 +1,12 @@
 """A channel with its current members: the authorization and the recipients of every write."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef
+from django.utils.functional import cached_property
 
 from posy.accounts.models import Block, User
 from posy.chat.models import Channel
@@ -21,43 +23,52 @@ MEMBER_ROWS = get_active_memberships().values_list(
 )
 
 
-@dataclass(frozen=True)
+class Recipient(NamedTuple):
+    # Everyone who shares a block with her.
+    hidden_user_ids: frozenset[UUID]
+    # False if she has muted this chat or switched message notifications off.
+    is_notifiable: bool
+
+
+@dataclass
 class Audience:
     channel: Channel
-    # Maps each member to everyone who shares a block with her.
-    hidden_ids_by_member: dict[UUID, frozenset[UUID]]
-    # The members who have neither muted this chat nor switched message notifications off.
-    notifiable_ids: set[UUID]
 
-    @property
-    def member_ids(self) -> list[UUID]:
-        return list(self.hidden_ids_by_member)
+    @cached_property
+    def members(self) -> dict[UUID, Recipient]:
+        rows = MEMBER_ROWS.filter(channel_id=self.channel.id)
+        return {
+            # `is_enabled` is None for a member who has never changed her preferences.
+            user_id: Recipient(
+                frozenset(blocked_ids + blocker_ids), not is_muted and is_enabled is not False
+            )
+            for user_id, is_muted, is_enabled, blocked_ids, blocker_ids in rows
+        }
+
+    def invalidate_members(self) -> None:
+        vars(self).pop("members", None)
 
     def get_viewer_ids(self, author_id: UUID | None) -> set[UUID]:
         """Return the members who may see what `author_id` does."""
-        return {id_ for id_, hidden in self.hidden_ids_by_member.items() if author_id not in hidden}
+        return {
+            user_id
+            for user_id, member in self.members.items()
+            if author_id not in member.hidden_user_ids
+        }
 
 
 def get_audience(channel_id: UUID, *, lock: bool) -> Audience:
-    """With `lock`, the channel's counters and members stay unchanged until commit."""
+    """With `lock`, only the caller changes the channel's counters and members until commit."""
     channels = Channel.objects.select_for_update(no_key=True) if lock else Channel.objects.all()
     try:
-        channel = channels.get(id=channel_id)
+        return Audience(channels.get(id=channel_id))
     except Channel.DoesNotExist as error:
         raise NotFoundError(f"channel_id={channel_id} does not exist.") from error
-    audience = Audience(channel, {}, set())
-    rows = MEMBER_ROWS.filter(channel_id=channel_id)
-    for user_id, is_muted, is_switched_on, blocked_ids, blocker_ids in rows:
-        audience.hidden_ids_by_member[user_id] = frozenset(blocked_ids + blocker_ids)
-        # `is_switched_on` is None for a member who has never changed her preferences.
-        if not is_muted and is_switched_on is not False:
-            audience.notifiable_ids.add(user_id)
-    return audience
 
 
 def get_audience_for_user(channel_id: UUID, user: User, *, lock: bool) -> Audience:
     audience = get_audience(channel_id, lock=lock)
-    if user.id not in audience.member_ids:
+    if user.id not in audience.members:
         raise NotFoundError(f"channel_id={channel_id} does not exist.")
     return audience
 

@@ -1,9 +1,7 @@
-from contextlib import suppress
 from typing import Any
 from urllib.parse import parse_qs
 from uuid import UUID
 
-from autobahn.exception import Disconnected
 from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
@@ -70,9 +68,7 @@ class MemberConsumer(AsyncWebsocketConsumer):
             await self.send_frame(answer)
 
     async def send_frame(self, frame: str) -> None:
-        # Daphne raises between the start of the closing handshake and `disconnect`.
-        with suppress(Disconnected):
-            await self.send(text_data=frame)
+        await self.send(text_data=frame)
 
     async def close(self, code: int | None = None, reason: str | None = None) -> None:
         self.is_ready = False

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from posy.accounts.models import User
 from posy.chat import services
+from posy.chat.audience import get_audience
 from posy.chat.models import (
     ChannelKind,
     ChannelMember,
@@ -48,7 +49,9 @@ def delete_user_data(*, user: User) -> None:
         if membership.channel.kind == ChannelKind.DIRECT:
             services.close_direct_channel(channel_id=membership.channel_id)
         else:
-            services.remove_channel_member(channel_id=membership.channel_id, user_id=user.id)
+            services.remove_channel_member(
+                audience=get_audience(membership.channel_id, lock=True), user_id=user.id
+            )
     services.reset_histories(
         get_active_memberships().filter(channel_id__in=memberships.values("channel_id"))
     )

@@ -1,10 +1,25 @@
 import unicodedata
 
 import regex
-from django.db.models import F, Value
-from django.db.models.lookups import Contains
+from django.core.cache.backends.locmem import LocMemCache
+from django.db.models.signals import post_delete, post_save
+from django.dispatch import receiver
 
 from posy.common.models import BlockedTerm
+
+# Every chat message is checked, so each process caches the list. A change takes effect at once
+# in the process that makes it, and within this timeout in the others.
+TERM_CACHE_TIMEOUT_SECONDS = 10
+term_cache = LocMemCache("blocked-terms", {"TIMEOUT": TERM_CACHE_TIMEOUT_SECONDS})
+
+
+@receiver([post_save, post_delete], sender=BlockedTerm)
+def clear_term_cache(**signal_arguments: object) -> None:
+    term_cache.clear()
+
+
+def load_terms() -> list[str]:
+    return list(BlockedTerm.objects.values_list("term", flat=True))
 
 
 def normalize_term(text: str) -> str:
@@ -18,8 +33,8 @@ def contains_blocked_term(text: str) -> bool:
     normalized_text = normalize_term(text)
     if not normalized_text:
         return False
-    substrings = BlockedTerm.objects.filter(Contains(Value(normalized_text), F("term")))
     return any(
         regex.search(rf"(?<!\w){regex.escape(term)}(?!\w)", normalized_text)
-        for term in substrings.values_list("term", flat=True)
+        for term in term_cache.get_or_set("terms", load_terms) or []
+        if term in normalized_text
     )

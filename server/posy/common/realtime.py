@@ -45,7 +45,7 @@ def publish_envelope(envelope: Envelope) -> None:
 
 @contextmanager
 def batch_events() -> Iterator[None]:
-    """Send the block's events together, so that each socket gets its frames in one write."""
+    """Send the block's events to the broker in one call."""
     batch: list[Envelope] = []
     token = current_batch.set(batch)
     try:

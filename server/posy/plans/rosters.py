@@ -6,7 +6,7 @@ costs the ORM several times more than PostgreSQL takes to answer them.
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
@@ -28,10 +28,11 @@ class MembershipRow(NamedTuple):
 class Roster:
     plan: Plan
     viewer: User
-    # The active memberships and the viewer's own, longest-standing first.
+    # At least the active memberships and the viewer's own, longest-standing first.
     rows: list[MembershipRow]
-    member_limit: int | None
-    visible_users: dict[UUID, User]
+    member_limit: int | None = None
+    # Filled by `load_visible_users`.
+    visible_users: dict[UUID, User] = field(default_factory=dict)
 
     @cached_property
     def own_row(self) -> MembershipRow | None:
@@ -103,9 +104,15 @@ class Roster:
         return [self.visible_users[key] for key in user_ids if key in self.visible_users]
 
 
-def load_rosters(
-    plans: Sequence[Plan], viewer: User, *, member_limit: int | None = None
-) -> list[Roster]:
+def load_visible_users(rosters: Sequence[Roster], viewer: User) -> None:
+    user_ids = {key for roster in rosters for key in (*roster.member_ids, *roster.requester_ids)}
+    users = User.objects.filter(id__in=user_ids).only("first_name", "public_photo_ids")
+    visible_users = {user.id: user for user in filter_visible_users(users, viewer)}
+    for roster in rosters:
+        roster.visible_users = visible_users
+
+
+def load_rosters(plans: Sequence[Plan], viewer: User, *, member_limit: int) -> list[Roster]:
     memberships = PlanMember.objects.filter(
         Q(status__in=ACTIVE_STATUSES) | Q(user_id=viewer.id),
         plan_id__in=[plan.id for plan in plans],
@@ -114,12 +121,6 @@ def load_rosters(
     for plan_id, *values in memberships.values_list("plan_id", *MembershipRow._fields):
         rows_by_plan[plan_id].append(MembershipRow(*values))
 
-    # The rosters share this mapping, and name the members that it must be filled with.
-    visible_users: dict[UUID, User] = {}
-    rosters = [
-        Roster(plan, viewer, rows_by_plan[plan.id], member_limit, visible_users) for plan in plans
-    ]
-    user_ids = {key for roster in rosters for key in (*roster.member_ids, *roster.requester_ids)}
-    users = User.objects.filter(id__in=user_ids).only("first_name", "public_photo_ids")
-    visible_users.update((user.id, user) for user in filter_visible_users(users, viewer))
+    rosters = [Roster(plan, viewer, rows_by_plan[plan.id], member_limit) for plan in plans]
+    load_visible_users(rosters, viewer)
     return rosters

@@ -12,8 +12,8 @@ from posy.accounts.selectors import filter_visible_users
 from posy.common.errors import ApiError, NotFoundError
 from posy.common.geo_queries import build_bounding_box, build_distance_km
 from posy.discovery.models import Match, MatchState, Swipe, SwipeAction
+from posy.plans.aggregates import PlanAggregate
 from posy.plans.models import (
-    ACTIVE_STATUSES,
     PAST_DELAY,
     PENDING_STATUSES,
     MemberStatus,
@@ -21,7 +21,7 @@ from posy.plans.models import (
     PlanMember,
     PlanState,
 )
-from posy.plans.rosters import Roster, load_rosters
+from posy.plans.rosters import MembershipRow, Roster, load_rosters, load_visible_users
 
 # Vibe groups have no start, and sort after every meetup.
 VIBE_GROUP_SORT_TIME = datetime(9000, 1, 1, tzinfo=UTC)
@@ -34,34 +34,38 @@ class MyPlansTab(models.TextChoices):
     UPCOMING = "upcoming"
 
 
-@dataclass(frozen=True)
-class PlanDetail:
-    roster: Roster
-    hosted_count: int
-    has_blocked_member: bool
+@dataclass
+class PlanDetail(Roster):
+    hosted_count: int = 0
+    has_blocked_member: bool = False
 
 
-def get_plan_for_user(*, plan_id: UUID, user: User, lock: bool = False) -> Plan:
-    plans = Plan.objects.all()
-    plan = _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
-    return _load_readable_roster(plan, user).plan
+def get_plan_for_user(*, plan_id: UUID, user: User, lock: bool = False) -> PlanAggregate:
+    aggregate = PlanAggregate(_get_plan(Plan.objects.all(), plan_id, lock=lock))
+    hosts = User.objects.filter(id=aggregate.plan.host_id)
+    # A block ends the membership, so a membership outlasts only a host's sanction or deletion.
+    if user.id in aggregate.initial_user_ids or filter_visible_users(hosts, user).exists():
+        return aggregate
+    raise NotFoundError(f"plan_id={plan_id} does not exist.")
 
 
-def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> Plan:
-    plans = Plan.objects.filter(host=host)
-    return _get_plan(plans.select_for_update(no_key=True) if lock else plans, plan_id)
+def get_plan_for_host(*, plan_id: UUID, host: User, lock: bool = False) -> PlanAggregate:
+    return PlanAggregate(_get_plan(Plan.objects.filter(host=host), plan_id, lock=lock))
 
 
-def get_plan_detail(*, plan_id: UUID, user: User) -> PlanDetail:
-    roster = _load_readable_roster(_get_plan(Plan.objects.all(), plan_id), user)
-    hosted_plans = Plan.objects.filter(
-        host_id=roster.plan.host_id, starts_at__lte=timezone.now(), cancelled_at=None
-    )
-    hidden_ids = set(roster.member_ids) - roster.visible_users.keys()
-    has_blocked_member = (
-        bool(hidden_ids) and Block.objects.filter(blocker=user, blocked_id__in=hidden_ids).exists()
-    )
-    return PlanDetail(roster, hosted_plans.count(), has_blocked_member)
+def get_plan_detail(*, aggregate: PlanAggregate, user: User) -> PlanDetail:
+    rows = [
+        MembershipRow(membership.user_id, membership.status, membership.is_confirmed)
+        for membership in aggregate.get_memberships(MemberStatus.values)
+    ]
+    detail = PlanDetail(aggregate.plan, user, rows)
+    load_visible_users([detail], user)
+    detail.hosted_count = Plan.objects.filter(
+        host_id=detail.plan.host_id, starts_at__lte=timezone.now(), cancelled_at=None
+    ).count()
+    if hidden_ids := set(detail.member_ids) - detail.visible_users.keys():
+        detail.has_blocked_member = user.blocks_made.filter(blocked_id__in=hidden_ids).exists()
+    return detail
 
 
 def get_nearby_plans(*, user: User, vibe_mode: bool, radius_km: int) -> QuerySet[Plan]:
@@ -106,7 +110,7 @@ def get_my_plans(*, user: User, tab: str) -> QuerySet[Plan]:
 
 
 def get_join_requests(*, plan_id: UUID, host: User) -> QuerySet[PlanMember]:
-    plan = get_plan_for_host(plan_id=plan_id, host=host)
+    plan = _get_plan(Plan.objects.filter(host=host), plan_id)
     visible_requester = filter_visible_users(User.objects.filter(id=OuterRef("user")), host)
     requests = plan.memberships.filter(Exists(visible_requester), status=MemberStatus.REQUESTED)
     return requests.select_related("user")
@@ -146,27 +150,18 @@ def get_shared_plans(*, user: User, other_user: User) -> QuerySet[Plan]:
     )
 
 
-def can_attend_plan(*, plan: Plan, user: User) -> bool:
+def can_attend_plan(*, aggregate: PlanAggregate, user: User) -> bool:
     """Return whether `user` is verified and blocked by none of the approved members."""
-    blocking_attendees = plan.memberships.filter(
-        status=MemberStatus.APPROVED, user__blocks_made__blocked=user
-    )
-    return user.is_verified and not blocking_attendees.exists()
+    attendee_ids = aggregate.get_user_ids([MemberStatus.APPROVED])
+    blocks = Block.objects.filter(blocker_id__in=attendee_ids, blocked=user)
+    return user.is_verified and not blocks.exists()
 
 
-def _get_plan(plans: QuerySet[Plan], plan_id: UUID) -> Plan:
+def _get_plan(plans: QuerySet[Plan], plan_id: UUID, *, lock: bool = False) -> Plan:
     try:
-        return plans.get(id=plan_id)
+        return (plans.select_for_update(no_key=True) if lock else plans).get(id=plan_id)
     except Plan.DoesNotExist as error:
         raise NotFoundError(f"plan_id={plan_id} does not exist.") from error
-
-
-def _load_readable_roster(plan: Plan, user: User) -> Roster:
-    [roster] = load_rosters([plan], user)
-    # A block ends the membership, so a membership outlasts only a host's sanction or deletion.
-    if roster.host is None and roster.my_status not in ACTIVE_STATUSES:
-        raise NotFoundError(f"plan_id={plan.id} does not exist.")
-    return roster
 
 
 def _is_closed() -> Q:

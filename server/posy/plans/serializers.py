@@ -1,16 +1,17 @@
+from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from posy.accounts.models import User
 from posy.accounts.serializers import ProfileSerializer, UserSummarySerializer
+from posy.chat.presenters import present_user
 from posy.common import limits
 from posy.common.fields import LatitudeField, LongitudeField, TextField
 from posy.common.geo import get_distance_km, round_distance_km
 from posy.plans.models import MemberRole, MemberStatus, PlanCategory, PlanState
 from posy.plans.rosters import Roster
-from posy.plans.selectors import MyPlansTab
+from posy.plans.selectors import MyPlansTab, PlanDetail
 
 
 class PlanQuerySerializer(serializers.Serializer):
@@ -109,17 +110,12 @@ class PlanSerializer(serializers.Serializer):
 
 
 class PlanHostSerializer(UserSummarySerializer):
-    hosted_count = serializers.SerializerMethodField(help_text="Her Plans that took place.")
-
-    def get_hosted_count(self, host: User) -> int:
-        return int(self.context["detail"].hosted_count)
+    hosted_count = serializers.IntegerField(help_text="Her Plans that took place.")
 
 
 class PlanDetailSerializer(PlanSerializer):
-    # Takes the `PlanDetail` of the serialized roster as `context["detail"]`.
-
     description = serializers.CharField(source="plan.description")
-    host = PlanHostSerializer(allow_null=True)
+    host = serializers.SerializerMethodField()
     has_spot = serializers.SerializerMethodField()
     spot_text = serializers.SerializerMethodField(help_text="Null unless she is approved.")
     channel_id = serializers.SerializerMethodField(help_text="Null unless she is approved.")
@@ -128,9 +124,15 @@ class PlanDetailSerializer(PlanSerializer):
     )
     waitlist_count = serializers.IntegerField()
     waitlist_position = serializers.IntegerField(allow_null=True, help_text="Starts at 1.")
-    has_blocked_member = serializers.SerializerMethodField(
+    has_blocked_member = serializers.BooleanField(
         help_text="Whether a member whom she has blocked has a seat."
     )
+
+    @extend_schema_field(PlanHostSerializer(allow_null=True))
+    def get_host(self, detail: PlanDetail) -> dict[str, Any] | None:
+        if detail.host is None:
+            return None
+        return {**present_user(detail.host), "hosted_count": detail.hosted_count}
 
     def get_has_spot(self, roster: Roster) -> bool:
         return bool(roster.plan.spot_text)
@@ -140,9 +142,6 @@ class PlanDetailSerializer(PlanSerializer):
 
     def get_channel_id(self, roster: Roster) -> UUID | None:
         return roster.plan.channel_id if roster.has_seat else None
-
-    def get_has_blocked_member(self, roster: Roster) -> bool:
-        return bool(self.context["detail"].has_blocked_member)
 
 
 class JoinRequestSerializer(serializers.Serializer):

@@ -35,8 +35,8 @@ def export_user_data(*, user: User) -> dict[str, Any]:
 @transaction.atomic
 def delete_user_data(*, user: User) -> None:
     withdraw_user(user=user)
-    for plan in lock_plans(Plan.objects.filter(memberships__user=user)):
-        end_active_membership(plan, user.id, MemberStatus.LEFT)
+    for aggregate in lock_plans(Plan.objects.filter(memberships__user=user)):
+        end_active_membership(aggregate, user.id, MemberStatus.LEFT)
     user.plan_memberships.all().delete()
     # Her guests keep these Plans in their history. The pin may be her own location.
     user.hosted_plans.update(description="", spot_text="", lat=None, lng=None)

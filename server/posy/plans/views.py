@@ -1,6 +1,7 @@
 from typing import cast
 from uuid import UUID
 
+from django.utils.decorators import method_decorator
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import BasePermission
 from rest_framework.response import Response
@@ -8,9 +9,11 @@ from rest_framework.views import APIView
 
 from posy.common.pagination import CURSOR_PARAMETER, get_page_serializer, paginate
 from posy.common.permissions import CanBrowse, IsVerified
+from posy.common.realtime import batch_events
 from posy.common.requests import MemberRequest
 from posy.common.validation import get_query_params, parse_input
 from posy.plans import selectors, services
+from posy.plans.aggregates import PlanAggregate
 from posy.plans.filters import PlanFilter
 from posy.plans.rosters import Roster, load_rosters
 from posy.plans.serializers import (
@@ -27,16 +30,22 @@ from posy.plans.serializers import (
 PLAN_PAGE_SIZE = 20
 CARD_AVATAR_COUNT = 3
 
+# Shared instances, because building a serializer's fields costs more than using them.
+PLAN_SERIALIZER = PlanSerializer()
+PLAN_DETAIL_SERIALIZER = PlanDetailSerializer()
 
-def render_plan(request: MemberRequest, plan_id: UUID, status: int = 200) -> Response:
-    detail = selectors.get_plan_detail(plan_id=plan_id, user=request.user)
-    return Response(PlanDetailSerializer(detail.roster, context={"detail": detail}).data, status)
+
+def render_plan(request: MemberRequest, aggregate: PlanAggregate, status: int = 200) -> Response:
+    detail = selectors.get_plan_detail(aggregate=aggregate, user=request.user)
+    return Response(PLAN_DETAIL_SERIALIZER.to_representation(detail), status)
 
 
 def render_plan_page(rosters: list[Roster], cursor: str | None) -> Response:
-    return Response({"results": PlanSerializer(rosters, many=True).data, "next": cursor})
+    results = [PLAN_SERIALIZER.to_representation(roster) for roster in rosters]
+    return Response({"results": results, "next": cursor})
 
 
+@method_decorator(batch_events(), name="dispatch")
 class PlanView(APIView):
     """A member in review may read Plans. Every write needs a verified account."""
 
@@ -73,14 +82,14 @@ class PlanListView(PlanView):
     def post(self, request: MemberRequest) -> Response:
         """Create a Plan. A repeated `clientId` returns the existing one with 200."""
         data = parse_input(NewPlanSerializer, request.data)
-        plan, is_created = services.create_plan(
+        aggregate, is_created = services.create_plan(
             host=request.user,
             client_id=data.pop("client_id"),
             copied_plan_id=data.pop("copied_plan_id", None),
             direct_channel_id=data.pop("direct_channel_id", None),
             draft=cast(services.PlanDraft, data),
         )
-        return render_plan(request, plan.id, 201 if is_created else 200)
+        return render_plan(request, aggregate, 201 if is_created else 200)
 
 
 class MyPlansView(PlanView):
@@ -102,7 +111,8 @@ class MyPlansView(PlanView):
 class PlanDetailView(PlanView):
     @extend_schema(operation_id="getPlan", responses=PlanDetailSerializer)
     def get(self, request: MemberRequest, plan_id: UUID) -> Response:
-        return render_plan(request, plan_id)
+        aggregate = selectors.get_plan_for_user(plan_id=plan_id, user=request.user)
+        return render_plan(request, aggregate)
 
     @extend_schema(
         operation_id="updatePlan", request=PlanChangesSerializer, responses=PlanDetailSerializer
@@ -110,29 +120,29 @@ class PlanDetailView(PlanView):
     def patch(self, request: MemberRequest, plan_id: UUID) -> Response:
         data = parse_input(PlanChangesSerializer, request.data, partial=True)
         changes = cast(services.PlanChanges, data)
-        services.update_plan(host=request.user, plan_id=plan_id, changes=changes)
-        return render_plan(request, plan_id)
+        aggregate = services.update_plan(host=request.user, plan_id=plan_id, changes=changes)
+        return render_plan(request, aggregate)
 
 
 class CancelPlanView(PlanView):
     @extend_schema(operation_id="cancelPlan", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID) -> Response:
-        services.cancel_plan(host=request.user, plan_id=plan_id)
-        return render_plan(request, plan_id)
+        aggregate = services.cancel_plan(host=request.user, plan_id=plan_id)
+        return render_plan(request, aggregate)
 
 
 class JoinPlanView(PlanView):
     @extend_schema(operation_id="joinPlan", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID) -> Response:
-        services.join_plan(user=request.user, plan_id=plan_id)
-        return render_plan(request, plan_id)
+        aggregate = services.join_plan(user=request.user, plan_id=plan_id)
+        return render_plan(request, aggregate)
 
 
 class WaitlistView(PlanView):
     @extend_schema(operation_id="joinWaitlist", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID) -> Response:
-        services.join_waitlist(user=request.user, plan_id=plan_id)
-        return render_plan(request, plan_id)
+        aggregate = services.join_waitlist(user=request.user, plan_id=plan_id)
+        return render_plan(request, aggregate)
 
 
 class LeavePlanView(PlanView):
@@ -146,8 +156,8 @@ class LeavePlanView(PlanView):
 class ConfirmAttendanceView(PlanView):
     @extend_schema(operation_id="confirmAttendance", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID) -> Response:
-        services.confirm_attendance(user=request.user, plan_id=plan_id)
-        return render_plan(request, plan_id)
+        aggregate = services.confirm_attendance(user=request.user, plan_id=plan_id)
+        return render_plan(request, aggregate)
 
 
 class JoinRequestListView(PlanView):
@@ -166,22 +176,26 @@ class JoinRequestListView(PlanView):
 class ApproveJoinRequestView(PlanView):
     @extend_schema(operation_id="approveJoinRequest", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
-        services.approve_join_request(host=request.user, plan_id=plan_id, user_id=user_id)
-        return render_plan(request, plan_id)
+        aggregate = services.approve_join_request(
+            host=request.user, plan_id=plan_id, user_id=user_id
+        )
+        return render_plan(request, aggregate)
 
 
 class DeclineJoinRequestView(PlanView):
     @extend_schema(operation_id="declineJoinRequest", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
-        services.decline_join_request(host=request.user, plan_id=plan_id, user_id=user_id)
-        return render_plan(request, plan_id)
+        aggregate = services.decline_join_request(
+            host=request.user, plan_id=plan_id, user_id=user_id
+        )
+        return render_plan(request, aggregate)
 
 
 class PlanMemberView(PlanView):
     @extend_schema(operation_id="removePlanMember", responses={200: PlanDetailSerializer})
     def delete(self, request: MemberRequest, plan_id: UUID, user_id: UUID) -> Response:
-        services.remove_member(host=request.user, plan_id=plan_id, user_id=user_id)
-        return render_plan(request, plan_id)
+        aggregate = services.remove_member(host=request.user, plan_id=plan_id, user_id=user_id)
+        return render_plan(request, aggregate)
 
 
 class PeopleMetView(PlanView):
@@ -196,5 +210,5 @@ class PeopleMetView(PlanView):
 class ApplyPlanPollView(PlanView):
     @extend_schema(operation_id="applyPlanPoll", request=None, responses=PlanDetailSerializer)
     def post(self, request: MemberRequest, plan_id: UUID, poll_id: UUID) -> Response:
-        services.apply_plan_poll(host=request.user, plan_id=plan_id, poll_id=poll_id)
-        return render_plan(request, plan_id)
+        aggregate = services.apply_plan_poll(host=request.user, plan_id=plan_id, poll_id=poll_id)
+        return render_plan(request, aggregate)

@@ -1,7 +1,7 @@
 """Creates chats and changes their members.
 
 Plans and matches call these inside their own transactions, where a savepoint would only add two
-round trips.
+round trips. An `audience` comes from `get_audience` with `lock=True`.
 """
 
 from collections.abc import Iterable
@@ -10,7 +10,6 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, QuerySet
-from django.utils import timezone
 
 from posy.accounts.models import User
 from posy.chat.audience import Audience, get_audience
@@ -56,69 +55,55 @@ def create_group_channel(
     return create_channel(channel, [host])
 
 
-@transaction.atomic(savepoint=False)
 def update_group_channel(
     *,
-    channel_id: UUID,
+    audience: Audience,
     host_id: UUID,
     title: str,
     category: str,
     starts_at: datetime | None,
     read_only_at: datetime | None,
 ) -> None:
-    Channel.objects.filter(id=channel_id).update(
-        host_id=host_id,
-        title=title,
-        category=category,
-        starts_at=starts_at,
-        read_only_at=read_only_at,
-    )
-    memberships = get_active_memberships().filter(channel_id=channel_id)
-    publish_channel_update(memberships.values_list("user_id", flat=True), channel_id)
+    channel = audience.channel
+    channel.host_id = host_id
+    channel.title = title
+    channel.category = category
+    channel.starts_at = starts_at
+    channel.read_only_at = read_only_at
+    channel.save(update_fields=["host", "title", "category", "starts_at", "read_only_at"])
+    publish_channel_update(audience.members, channel.id)
 
 
-@transaction.atomic(savepoint=False)
-def add_channel_member(*, channel_id: UUID, user: User) -> None:
-    """Give `user` the whole history, with nothing unread. Does nothing for a member."""
-    audience = get_audience(channel_id, lock=True)
-    if user.id in audience.member_ids:
-        return
-    membership = ChannelMember(
-        channel_id=channel_id,
-        user=user,
-        last_read_sequence=audience.channel.last_sequence,
-        created_at=timezone.now(),
-    )
+def add_channel_member(*, audience: Audience, user_id: UUID) -> None:
+    """Give a new or returning member the whole history, with nothing unread."""
+    channel = audience.channel
     ChannelMember.objects.bulk_create(
-        [membership],
+        [ChannelMember(channel=channel, user_id=user_id, last_read_sequence=channel.last_sequence)],
         update_conflicts=True,
         unique_fields=["channel", "user"],
         update_fields=["last_read_sequence", "left_at_sequence", "created_at"],
     )
-    publish_channel_update([*audience.member_ids, user.id], channel_id)
+    audience.invalidate_members()
+    publish_channel_update(audience.members, channel.id)
 
 
-def end_memberships(audience: Audience, user_ids: list[UUID]) -> None:
-    channel = audience.channel
-    ChannelMember.objects.filter(channel=channel, user_id__in=user_ids).update(
-        left_at_sequence=channel.last_sequence
-    )
+def end_memberships(channel: Channel, user_ids: list[UUID]) -> None:
+    memberships = get_active_memberships().filter(channel=channel, user_id__in=user_ids)
+    memberships.update(left_at_sequence=channel.last_sequence)
     publish_event(user_ids, "channel_removed", {"channel_id": channel.id})
-    publish_channel_update(set(audience.member_ids) - set(user_ids), channel.id)
 
 
-@transaction.atomic(savepoint=False)
-def remove_channel_member(*, channel_id: UUID, user_id: UUID) -> None:
-    audience = get_audience(channel_id, lock=True)
-    if user_id in audience.member_ids:
-        end_memberships(audience, [user_id])
+def remove_channel_member(*, audience: Audience, user_id: UUID) -> None:
+    end_memberships(audience.channel, [user_id])
+    audience.invalidate_members()
+    publish_channel_update(audience.members, audience.channel.id)
 
 
 @transaction.atomic(savepoint=False)
 def close_direct_channel(*, channel_id: UUID) -> None:
     """End the access of both members. The messages stay, so that either can report them."""
     audience = get_audience(channel_id, lock=True)
-    end_memberships(audience, audience.member_ids)
+    end_memberships(audience.channel, list(audience.members))
 
 
 def set_channel_muted(*, channel_id: UUID, user: User, is_muted: bool) -> None:

@@ -31,9 +31,9 @@ def publish_message(audience: Audience, event_type: str, message: Message) -> Pa
     prefetch_message_details([message])
     mentioned_ids = get_mentioned_user_ids(message)
     recipient_ids_by_hidden_ids = defaultdict(list)
-    for member_id, hidden_ids in audience.hidden_ids_by_member.items():
-        if message.sender_id not in hidden_ids:
-            recipient_ids_by_hidden_ids[hidden_ids & mentioned_ids].append(member_id)
+    for user_id, member in audience.members.items():
+        if message.sender_id not in member.hidden_user_ids:
+            recipient_ids_by_hidden_ids[member.hidden_user_ids & mentioned_ids].append(user_id)
 
     payloads: dict[UUID, Payload] = {}
     for hidden_ids, recipient_ids in recipient_ids_by_hidden_ids.items():
@@ -52,8 +52,11 @@ def publish_new_message(audience: Audience, message: Message) -> PayloadsByRecip
             notification["title"] = channel.title
         if message.kind == MessageKind.TEXT:
             notification["text"] = get_excerpt(message.text)
+        notifiable_ids = {
+            user_id for user_id in payloads if audience.members[user_id].is_notifiable
+        }
         push_notification(
-            user_ids=(payloads.keys() & audience.notifiable_ids) - {message.sender.id},
+            user_ids=notifiable_ids - {message.sender.id},
             category=Category.MESSAGES,
             kind=channel.kind + message.kind.title().replace("_", ""),
             payload=notification,

@@ -25,7 +25,7 @@ def add_playlist_item(
     """Return the item for `url` and whether it is new, so that a retry adds nothing."""
     audience = lock_group_for_user(channel_id, user)
     check_writable(audience.channel)
-    hidden_user_ids = audience.hidden_ids_by_member[user.id]
+    hidden_user_ids = audience.members[user.id].hidden_user_ids
     items = get_playlist_items(channel_id=channel_id, hidden_user_ids=hidden_user_ids)
     if listed_item := items.filter(url=url).first():
         return listed_item, False
@@ -47,4 +47,4 @@ def remove_playlist_item(*, channel_id: UUID, user: User, item_id: UUID) -> None
     deleted_count, _ = items.delete()
     if not deleted_count:
         raise NotFoundError(f"item_id={item_id} does not exist.")
-    publish_event(audience.member_ids, "playlist_update", {"channel_id": channel_id})
+    publish_event(audience.members, "playlist_update", {"channel_id": channel_id})

@@ -10,9 +10,10 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from posy.accounts.models import User
-from posy.chat.audience import check_writable, get_audience
+from posy.chat.audience import Audience, check_writable
 from posy.chat.models import Channel, Poll, PollTopic, Vote
 from posy.chat.presenters import Payload
+from posy.chat.selectors import prefetch_message_details
 from posy.chat.services.delivery import save_message_change
 from posy.chat.services.editing import lock_message_for_user
 from posy.common.errors import ApiError, NotFoundError
@@ -66,7 +67,7 @@ def set_vote(*, user: User, poll_id: UUID, option_index: int) -> Payload:
 
 
 def get_winning_index(poll: Poll) -> int:
-    leaders = Counter(poll.votes.values_list("option_index", flat=True)).most_common(2)
+    leaders = Counter(vote.option_index for vote in poll.votes.all()).most_common(2)
     if not leaders:
         raise ApiError("poll_has_no_votes", f"poll_id={poll.id} has no votes.", status=409)
     if len(leaders) == 2 and leaders[0][1] == leaders[1][1]:
@@ -74,15 +75,14 @@ def get_winning_index(poll: Poll) -> int:
     return leaders[0][0]
 
 
-@transaction.atomic
-def close_plan_poll(*, channel_id: UUID, poll_id: UUID) -> PollResult:
+def close_plan_poll(*, audience: Audience, poll_id: UUID) -> PollResult:
     """Close a `time` or `spot` poll and return its winner. The caller authorizes the host."""
-    audience = get_audience(channel_id, lock=True)
-    polls = Poll.objects.filter(id=poll_id, message__channel_id=channel_id)
-    poll = polls.exclude(topic=PollTopic.GENERAL).select_related("message").first()
-    if poll is None:
+    channel_id = audience.channel.id
+    poll = Poll.objects.filter(id=poll_id).select_related("message").first()
+    if poll is None or poll.message.channel_id != channel_id or poll.topic == PollTopic.GENERAL:
         raise NotFoundError(f"poll_id={poll_id} is not a plan poll of channel_id={channel_id}.")
     if poll.applied_index is None:
+        prefetch_message_details([poll.message])
         poll.applied_index = get_winning_index(poll)
         if not poll.is_closed:
             poll.closes_at = timezone.now()

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from django.db import IntegrityError, transaction
 
 from posy.accounts.models import User
-from posy.chat.audience import Audience, check_writable, get_audience, get_audience_for_user
+from posy.chat.audience import Audience, check_writable, get_audience_for_user
 from posy.chat.models import Channel, ChannelKind, Message, MessageKind
 from posy.chat.presenters import Payload
 from posy.chat.selectors import get_message_summary, get_visible_messages
@@ -70,7 +70,7 @@ def fill_content(
 
 def find_quoted_message(audience: Audience, sender: User, message_id: UUID) -> Message | None:
     """Return None for a message that `sender` cannot quote, so that a queued reply still posts."""
-    messages = get_visible_messages(hidden_user_ids=audience.hidden_ids_by_member[sender.id])
+    messages = get_visible_messages(hidden_user_ids=audience.members[sender.id].hidden_user_ids)
     messages = messages.filter(channel=audience.channel).exclude(kind=MessageKind.SYSTEM)
     return messages.filter(id=message_id).first()
 
@@ -118,12 +118,10 @@ def post_plan_card(*, channel_id: UUID, sender: User, plan_id: UUID) -> None:
     create_message(channel_id, sender, uuid4(), MessageKind.PLAN, {"plan_id": plan_id})
 
 
-@transaction.atomic(savepoint=False)
 def post_system_message(
-    *, channel_id: UUID, key: str, params: Mapping[str, str], subject: User | None = None
+    *, audience: Audience, key: str, params: Mapping[str, str], subject: User | None = None
 ) -> None:
     """Post `systemMessages.<key>`. The placeholder `name` is read from `subject` when shown."""
-    audience = get_audience(channel_id, lock=True)
     message = Message(
         sender=subject,
         client_id=uuid4(),

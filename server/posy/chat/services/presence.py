@@ -17,7 +17,7 @@ def mark_read(*, user: User, channel_id: UUID, sequence: int) -> None:
     if updated_count:
         is_direct = audience.channel.kind == ChannelKind.DIRECT
         publish_event(
-            audience.member_ids if is_direct else [user.id],
+            audience.members if is_direct else [user.id],
             "read",
             {"channel_id": channel_id, "user_id": user.id, "sequence": sequence},
         )

@@ -4,6 +4,7 @@ from uuid import uuid4
 from django.utils import timezone
 
 from posy.chat import services
+from posy.chat.audience import get_audience
 from posy.media.services import create_media_file
 from posy.media.tests.files import build_upload, build_wav
 
@@ -18,8 +19,12 @@ def create_group(host, *members, **fields):
     }
     channel = services.create_group_channel(host=host, **defaults | fields)
     for member in members:
-        services.add_channel_member(channel_id=channel.id, user=member)
+        services.add_channel_member(audience=load_audience(channel), user_id=member.id)
     return channel
+
+
+def load_audience(channel):
+    return get_audience(channel.id, lock=False)
 
 
 def post_text(channel, sender, text="Hello", **fields):

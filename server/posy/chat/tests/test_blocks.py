@@ -4,7 +4,7 @@ import pytest
 
 from posy.accounts.models import Block
 from posy.chat import services
-from posy.chat.tests.factories import post_poll, post_text
+from posy.chat.tests.factories import load_audience, post_poll, post_text
 
 
 @pytest.fixture(autouse=True, params=["ana_blocks_bea", "bea_blocks_ana"])
@@ -78,7 +78,9 @@ def test_typing_is_hidden(group, ana, bea, send_event, get_frames):
 
 
 def test_system_message_about_her_is_hidden(group, ana, bea, get_history):
-    services.post_system_message(channel_id=group.id, key="joined", params={}, subject=bea)
+    services.post_system_message(
+        audience=load_audience(group), key="joined", params={}, subject=bea
+    )
 
     assert get_history(ana, group) == []
 

@@ -1,7 +1,7 @@
 import pytest
 
 from posy.chat import services
-from posy.chat.tests.factories import post_poll, post_text
+from posy.chat.tests.factories import load_audience, post_poll, post_text
 
 
 def get_sequences(response):
@@ -59,10 +59,10 @@ def test_history_and_event_describe_a_message_alike(group, ana, send_text, get_h
 
 
 def test_new_member_reads_the_earlier_messages(group, ana, bea, get_history):
-    services.remove_channel_member(channel_id=group.id, user_id=bea.id)
+    services.remove_channel_member(audience=load_audience(group), user_id=bea.id)
     post_text(group, ana, "While you were away")
 
-    services.add_channel_member(channel_id=group.id, user=bea)
+    services.add_channel_member(audience=load_audience(group), user_id=bea.id)
 
     assert get_history(bea, group)[0]["text"] == "While you were away"
 

@@ -1,4 +1,5 @@
 from posy.chat import services
+from posy.chat.tests.factories import load_audience
 from posy.notifications.services import update_preferences
 
 
@@ -58,6 +59,8 @@ def test_switched_off_category_delivers_without_notifying(group, ana, bea, send_
 
 def test_system_message_does_not_notify(group, ana, bea, commit, get_frames):
     with commit():
-        services.post_system_message(channel_id=group.id, key="joined", params={}, subject=bea)
+        services.post_system_message(
+            audience=load_audience(group), key="joined", params={}, subject=bea
+        )
 
     assert [frame["type"] for frame in get_frames(ana)] == ["message"]

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from posy.chat import services
-from posy.chat.tests.factories import create_group, post_poll
+from posy.chat.tests.factories import create_group, load_audience, post_poll
 from posy.common.errors import ApiError, NotFoundError
 
 SATURDAY = datetime(2099, 5, 2, 10, tzinfo=UTC)
@@ -56,7 +56,7 @@ def test_vote_for_a_missing_option_is_refused(group, ana, send_event):
 
 def test_removed_member_cannot_vote(group, ana, bea, send_event):
     poll_id = post_poll(group, ana)["poll"]["id"]
-    services.remove_channel_member(channel_id=group.id, user_id=bea.id)
+    services.remove_channel_member(audience=load_audience(group), user_id=bea.id)
 
     assert send_event(bea, "vote", pollId=poll_id, optionIndex=0)["code"] == "not_found"
 
@@ -103,7 +103,7 @@ def time_poll_id(group, ana):
 def test_closing_a_plan_poll_returns_the_winner(group, bea, time_poll_id):
     services.set_vote(user=bea, poll_id=time_poll_id, option_index=1)
 
-    result = services.close_plan_poll(channel_id=group.id, poll_id=time_poll_id)
+    result = services.close_plan_poll(audience=load_audience(group), poll_id=time_poll_id)
 
     assert result == services.PollResult("time", "", SUNDAY)
 
@@ -112,21 +112,21 @@ def test_closing_a_plan_poll_announces_the_winner(group, bea, time_poll_id, comm
     services.set_vote(user=bea, poll_id=time_poll_id, option_index=1)
 
     with commit():
-        services.close_plan_poll(channel_id=group.id, poll_id=time_poll_id)
+        services.close_plan_poll(audience=load_audience(group), poll_id=time_poll_id)
 
     assert get_frames(bea, "message_update")[0]["message"]["poll"]["appliedIndex"] == 1
 
 
 def test_applied_poll_takes_no_vote(group, bea, time_poll_id, send_event):
     services.set_vote(user=bea, poll_id=time_poll_id, option_index=1)
-    services.close_plan_poll(channel_id=group.id, poll_id=time_poll_id)
+    services.close_plan_poll(audience=load_audience(group), poll_id=time_poll_id)
 
     assert send_event(bea, "vote", pollId=time_poll_id, optionIndex=0)["code"] == "poll_closed"
 
 
 def test_poll_without_votes_cannot_be_applied(group, time_poll_id):
     with pytest.raises(ApiError, match="no votes"):
-        services.close_plan_poll(channel_id=group.id, poll_id=time_poll_id)
+        services.close_plan_poll(audience=load_audience(group), poll_id=time_poll_id)
 
 
 def test_tied_poll_cannot_be_applied(group, ana, bea, time_poll_id):
@@ -134,9 +134,9 @@ def test_tied_poll_cannot_be_applied(group, ana, bea, time_poll_id):
     services.set_vote(user=bea, poll_id=time_poll_id, option_index=1)
 
     with pytest.raises(ApiError, match="no single winner"):
-        services.close_plan_poll(channel_id=group.id, poll_id=time_poll_id)
+        services.close_plan_poll(audience=load_audience(group), poll_id=time_poll_id)
 
 
 def test_poll_of_another_chat_cannot_be_applied(ana, time_poll_id):
     with pytest.raises(NotFoundError):
-        services.close_plan_poll(channel_id=create_group(ana).id, poll_id=time_poll_id)
+        services.close_plan_poll(audience=load_audience(create_group(ana)), poll_id=time_poll_id)

@@ -9,7 +9,13 @@ from posy.accounts.models import User
 from posy.accounts.tests.factories import UserFactory
 from posy.chat import services
 from posy.chat.models import Message
-from posy.chat.tests.factories import create_group, post_text, upload_photo, upload_voice_note
+from posy.chat.tests.factories import (
+    create_group,
+    load_audience,
+    post_text,
+    upload_photo,
+    upload_voice_note,
+)
 from posy.common.models import BlockedTerm
 
 FAMILY_EMOJI = "👩‍👩‍👧‍👦"
@@ -159,7 +165,9 @@ def test_plan_card_names_the_plan(direct, ana, bea, get_history):
 
 
 def test_system_message_names_its_subject(group, ana, bea, get_history):
-    services.post_system_message(channel_id=group.id, key="joined", params={}, subject=bea)
+    services.post_system_message(
+        audience=load_audience(group), key="joined", params={}, subject=bea
+    )
 
     [message] = get_history(ana, group)
     assert message["system"] == {"key": "joined", "params": {"name": "Bea"}}
@@ -193,7 +201,7 @@ def test_stranger_gets_the_same_error_as_for_a_missing_chat(direct, cleo, send_t
 
 
 def test_removed_member_cannot_post(group, bea, send_text):
-    services.remove_channel_member(channel_id=group.id, user_id=bea.id)
+    services.remove_channel_member(audience=load_audience(group), user_id=bea.id)
 
     assert send_text(bea, group)["code"] == "not_found"
 

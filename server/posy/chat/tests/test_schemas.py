@@ -8,7 +8,13 @@ from rest_framework.serializers import ListSerializer, Serializer
 
 from posy.chat import services
 from posy.chat.serializers import ChannelSerializer, MessageSerializer
-from posy.chat.tests.factories import post_photo, post_poll, post_text, upload_voice_note
+from posy.chat.tests.factories import (
+    load_audience,
+    post_photo,
+    post_poll,
+    post_text,
+    upload_voice_note,
+)
 
 
 def assert_matches_schema(value, field):
@@ -42,7 +48,9 @@ def post_every_kind(direct, group, ana, bea):
     services.set_vote(user=bea, poll_id=post_poll(group, ana)["poll"]["id"], option_index=0)
     post(group, "spot", spot={"name": "Café Janis"})
     post(group, "ice_breaker")
-    services.post_system_message(channel_id=group.id, key="joined", params={}, subject=bea)
+    services.post_system_message(
+        audience=load_audience(group), key="joined", params={}, subject=bea
+    )
 
 
 def test_messages_of_every_kind_match_their_schema(direct, group, ana, get_history):

@@ -1,6 +1,6 @@
 from posy.chat import services
 from posy.chat.models import DeletedContent
-from posy.chat.tests.factories import post_photo, post_text
+from posy.chat.tests.factories import load_audience, post_photo, post_text
 from posy.chat.user_data import delete_user_data, export_user_data
 from posy.media.models import MediaFile
 
@@ -48,7 +48,9 @@ def test_content_of_her_deleted_messages_is_purged(group, bea):
 
 
 def test_her_name_leaves_system_messages(group, ana, bea, get_history):
-    services.post_system_message(channel_id=group.id, key="joined", params={}, subject=bea)
+    services.post_system_message(
+        audience=load_audience(group), key="joined", params={}, subject=bea
+    )
 
     delete_user_data(user=bea)
 

@@ -40,7 +40,7 @@ def create_report(
     message = get_reportable_message(user=reporter, message_id=message_id) if message_id else None
     if message and message.sender_id != target.id:
         raise NotFoundError(f"target_user_id={target.id} did not send message_id={message_id}.")
-    plan = get_plan_for_user(plan_id=plan_id, user=reporter) if plan_id else None
+    plan = get_plan_for_user(plan_id=plan_id, user=reporter).plan if plan_id else None
     if plan and plan.host_id != target.id:
         raise NotFoundError(f"target_user_id={target.id} does not host plan_id={plan_id}.")
     enforce_rate_limit(REPORTS, reporter.id)

@@ -1,17 +1,18 @@
 """Events and notifications about a Plan. Neither ever holds the exact spot."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
 from posy.accounts.models import User
 from posy.common.realtime import publish_event
 from posy.notifications.services import send_notification
+from posy.plans.aggregates import PlanAggregate
 from posy.plans.models import ACTIVE_STATUSES, Plan
 
 
-def publish_plan_update(plan: Plan, *, former_user_ids: Iterable[UUID] = ()) -> None:
-    recipient_ids = {*get_active_user_ids(plan), *former_user_ids}
-    publish_event(list(recipient_ids), "plan_update", {"plan_id": str(plan.id)})
+def publish_plan_update(aggregate: PlanAggregate) -> None:
+    """Tell everyone who has an active membership, or had one when `aggregate` was loaded."""
+    recipient_ids = {*aggregate.initial_user_ids, *aggregate.get_user_ids(ACTIVE_STATUSES)}
+    publish_event(recipient_ids, "plan_update", {"plan_id": str(aggregate.plan.id)})
 
 
 def notify_users(plan: Plan, user_ids: list[UUID], kind: str, *, actor: User | None = None) -> None:
@@ -21,6 +22,6 @@ def notify_users(plan: Plan, user_ids: list[UUID], kind: str, *, actor: User | N
     send_notification(user_ids=user_ids, category="plans", kind=kind, payload=payload)
 
 
-def get_active_user_ids(plan: Plan) -> list[UUID]:
-    memberships = plan.memberships.filter(status__in=ACTIVE_STATUSES)
-    return list(memberships.values_list("user_id", flat=True))
+def notify_guests(aggregate: PlanAggregate, kind: str) -> None:
+    plan, user_ids = aggregate.plan, aggregate.get_user_ids(ACTIVE_STATUSES)
+    notify_users(plan, [user_id for user_id in user_ids if user_id != plan.host_id], kind)

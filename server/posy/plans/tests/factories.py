@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from posy.accounts.tests.factories import UserFactory
 from posy.chat.models import ChannelMember
+from posy.plans.aggregates import PlanAggregate
 from posy.plans.models import MemberStatus, PlanMember
 from posy.plans.services import create_plan
 from posy.plans.services.seats import set_member_status
@@ -25,8 +26,8 @@ def create_meetup(host=None, **fields):
         "capacity": 6,
         **fields,
     }
-    plan, _ = create_plan(host=host or UserFactory(), client_id=uuid4(), draft=draft)
-    return plan
+    aggregate, _ = create_plan(host=host or UserFactory(), client_id=uuid4(), draft=draft)
+    return aggregate.plan
 
 
 def create_vibe_group(host=None, **fields):
@@ -39,7 +40,7 @@ def add_member(plan, user=None, status=MemberStatus.APPROVED):
     user = user or UserFactory()
     plan.refresh_from_db()
     with transaction.atomic():
-        set_member_status(plan, PlanMember(plan=plan, user=user), status)
+        set_member_status(PlanAggregate(plan), PlanMember(plan=plan, user=user), status)
     return user
 
 
