@@ -5,6 +5,7 @@ WebSocket tokens and media signatures.
 """
 
 import argparse
+import gc
 import os
 
 from daphne.endpoints import build_endpoint_description_strings
@@ -13,9 +14,12 @@ from twisted.internet import reactor
 from twisted.internet.endpoints import serverFromString
 
 from config.bounded_http import BoundedHTTPFactory
+from config.prepared_websocket import PreparedWebSocketProtocol
 from posy.common.limits import JSON_BYTES
 
 LISTEN_BACKLOG = 1024
+# At the default of 700 allocations, the collector runs several times in each request.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 class BoundedServer(Server):
@@ -37,6 +41,7 @@ class BoundedServer(Server):
         self.endpoints = []
 
     def listen_on_endpoint(self, endpoint: str) -> None:
+        self.ws_factory.protocol = PreparedWebSocketProtocol
         # An oversized WebSocket message then gets close code 1009, not a dropped connection.
         self.ws_factory.setProtocolOptions(failByDrop=False)
         server_endpoint = serverFromString(reactor, f"{endpoint}:backlog={LISTEN_BACKLOG}")
@@ -52,6 +57,7 @@ def run_server() -> None:
     # Settings read the port from the environment.
     os.environ["PORT"] = str(arguments.port)
     server = BoundedServer(host=arguments.bind, port=arguments.port)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     server.run()
     if not server.listening_addresses:
         raise SystemExit(f"Cannot listen on {arguments.bind}:{arguments.port}.")

@@ -1,4 +1,6 @@
+import json
 from types import SimpleNamespace
+from uuid import uuid4
 
 import pytest
 from websockets.exceptions import ConnectionClosed
@@ -46,6 +48,19 @@ def test_match_reaches_a_member_on_the_other_server(group):
 
     wait_until(lambda: group.guest_socket.get_events("match"))
     assert len(group.guest_socket.get_events("match")) == 1
+
+
+def test_message_whose_frame_exceeds_the_input_limit_is_delivered(group):
+    # The client sends 50 KB of UTF-8, and the server's escaped JSON is 132 KB.
+    text = "👩‍👩‍👧‍👧" * 2000
+    event = {"type": "message", "clientId": str(uuid4()), "kind": "text", "text": text}
+    with connect(f"ws://127.0.0.1:{group.host.ports[0]}/ws?token={group.host.token}") as socket:
+        socket.recv()
+        socket.send(json.dumps({**event, "channelId": group.plan["channelId"]}, ensure_ascii=False))
+
+        frames = [json.loads(socket.recv(timeout=30)) for _ in range(2)]
+
+    assert [frame["message"]["text"] for frame in frames] == [text, text]
 
 
 def test_oversized_websocket_message_closes_the_socket(cluster):
