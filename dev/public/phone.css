@@ -73,11 +73,11 @@ html.keyboard-open::after {
 }
 
 /* A phone mirrors the textAlign of a Text in a right-to-left layout. */
-html[dir='rtl'] div[style*='text-align: left'] {
+html[dir='rtl'] :is(div, [role='heading'])[style*='text-align: left'] {
   text-align: right !important;
 }
 
-html[dir='rtl'] div[style*='text-align: right'] {
+html[dir='rtl'] :is(div, [role='heading'])[style*='text-align: right'] {
   text-align: left !important;
 }
 
