@@ -39,9 +39,13 @@ async function launchApp(userFields) {
 }
 
 beforeEach(() => {
+  // The tab navigator sets state from a timer, which must not fire outside act().
+  jest.useFakeTimers();
   global.WebSocket = UnreachableWebSocket;
   Linking.getInitialURL.mockResolvedValue(null);
 });
+
+afterEach(() => jest.useRealTimers());
 
 test.each([
   ['Welcome', null],

@@ -84,6 +84,23 @@ test('sign-in', async ({ openApp }) => {
   );
 });
 
+for (const provider of ['Apple', 'Google']) {
+  test(`sign-in with ${provider}`, async ({ openApp }) => {
+    const page = await openApp(null);
+    const name = provider.toLowerCase();
+    async function signIn() {
+      await getButton(page, `Continue with ${provider}`).click();
+      await page.getByLabel('Account email').fill(`${randomUUID()}@gmail.com`);
+      await getButton(page, 'Continue').click();
+    }
+
+    await captureRequestStates(page, `auth/${name}`, `/auth/${name}`, signIn);
+
+    await signIn();
+    await expectHeading(page, "What's your first name?");
+  });
+}
+
 test('onboarding: name to photos', async ({ openApp }) => {
   const page = await openApp(await createMember({ state: 'onboarding' }));
   await page.getByRole('textbox', { name: 'First name' }).fill('Maya');
@@ -109,13 +126,6 @@ test('onboarding: name to photos', async ({ openApp }) => {
   await expectHeading(page, 'Add your photos');
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'onboarding/photos-empty');
-  await setPermission(page, 'camera', 'denied');
-  await getButton(page, 'Add a photo').click();
-  await captureScreen(page, 'onboarding/photos-source');
-  await getButton(page, 'Take a photo').click();
-  await expect(getButton(page, 'Open settings')).toBeVisible();
-  await captureScreen(page, 'onboarding/photos-camera-denied');
-  await setPermission(page, 'camera', 'granted');
   await addPhotos(page, 2);
   await expect(getButton(page, 'Photo 2')).toBeVisible();
   await failRequests(page, '/media');
@@ -126,6 +136,12 @@ test('onboarding: name to photos', async ({ openApp }) => {
   await stallRequests(page, '/media');
   await addPhotos(page, 1);
   await captureScreen(page, 'onboarding/photos-uploading', ALL);
+  await setPermission(page, 'camera', 'denied');
+  await getButton(page, 'Add a photo').click();
+  await captureScreen(page, 'onboarding/photos-source');
+  await getButton(page, 'Take a photo').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'onboarding/photos-camera-denied');
 });
 
 test('onboarding: interests to approval', async ({ browser, openApp }) => {
@@ -230,7 +246,7 @@ test('profile', async ({ openApp }) => {
   await getButton(page, 'Edit profile').click();
   await captureScreen(page, 'profile/edit', ALL);
   await getButton(page, 'Photo 3').click();
-  await captureScreen(page, 'profile/edit-photo-menu', { variants: ['ar'] });
+  await captureScreen(page, 'profile/edit-photo-menu');
   await getButton(page, 'Remove').click();
   await expectHeading(page, 'Remove this photo?');
   await captureScreen(page, 'profile/edit-photo-removal');
@@ -243,10 +259,10 @@ test('profile', async ({ openApp }) => {
   await captureScreen(page, 'profile/edit-interests');
   await getButton(page, 'Done').click();
   await captureScreen(page, 'profile/edit-vibe');
-  await captureButtonStates(page, 'profile/edit', '/me', 'Save');
   await getButton(page, 'How others see you').click();
   await captureScreen(page, 'profile/preview', ALL);
   await getButton(page, 'Back').click();
+  await captureButtonStates(page, 'profile/edit', '/me', 'Save');
   await page.getByRole('textbox', { name: 'First name' }).fill('');
   await captureScreen(page, 'profile/edit-invalid');
   await getButton(page, 'Back').click();

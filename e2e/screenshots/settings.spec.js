@@ -59,12 +59,7 @@ test('notifications', async ({ openApp }) => {
     await navigateTo(page, 'NotificationSettings');
   };
 
-  const resumeRequests = await stallRequests(page, PREFERENCES_PATH);
   await navigateTo(page, 'NotificationSettings');
-  await captureScreen(page, 'settings/notifications-loading');
-  await resumeRequests();
-
-  await reopenScreen();
   await page.getByRole('switch', { name: 'Plans' }).click();
   await captureScreen(page, 'settings/notifications', {
     variants: ['dark', 'de', 'ar'],
@@ -82,6 +77,14 @@ test('notifications', async ({ openApp }) => {
   await captureScreen(page, 'settings/notifications-offline');
 });
 
+test('notifications while loading', async ({ openApp }) => {
+  const page = await openApp(await createMember(), {
+    route: 'NotificationSettings',
+    beforeLoad: newPage => stallRequests(newPage, PREFERENCES_PATH),
+  });
+  await captureScreen(page, 'settings/notifications-loading');
+});
+
 test('notifications that fail to load', async ({ openApp }) => {
   const page = await openApp(await createMember(), {
     route: 'NotificationSettings',
@@ -95,7 +98,9 @@ test('documents', async ({ openApp }) => {
   const page = await openApp(null);
   for (const name of ['guidelines', 'terms', 'privacy']) {
     await navigateTo(page, 'Document', { name });
-    await captureScreen(page, `settings/document-${name}`);
+    await captureScreen(page, `settings/document-${name}`, {
+      variants: ['de'],
+    });
   }
 });
 

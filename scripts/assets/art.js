@@ -36,7 +36,6 @@ const EMOJI_NAMES = {
   outdoors: 'camping',
   party: 'party-popper',
   pause: 'crescent-moon',
-  pin: 'round-pushpin',
   search: 'magnifying-glass-tilted-left',
   seedling: 'seedling',
   selfie: 'selfie',

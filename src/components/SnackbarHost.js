@@ -9,6 +9,8 @@ import { Text } from './common';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
+// Larger text would cover the screen that the message is about.
+const MAX_FONT_SCALE = 1.5;
 // Clears the tab bar, or a screen's footer button.
 const BOTTOM_OFFSET = sizes.button + spacing.md;
 
@@ -23,13 +25,17 @@ function VisibleSnackbar({ message, action }) {
       role="alert"
       // iOS has no live regions, so useAnnouncement speaks on both platforms.
       accessibilityLiveRegion="none"
-      action={action}
+      action={action && { ...action, maxFontSizeMultiplier: MAX_FONT_SCALE }}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={hideSnackbar}
       wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
       style={styles.snackbar}
     >
-      <Text variant="label" color="onInverseSurface">
+      <Text
+        variant="label"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {message}
       </Text>
     </Snackbar>

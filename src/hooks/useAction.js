@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { hideSnackbar, showError } from '../store/snackbarStore';
+import { createSnackbarHider, showError } from '../store/snackbarStore';
 import { isCancellation } from '../utils/errors';
 import { logError } from '../utils/logger';
 
@@ -14,15 +14,15 @@ export function useAction(action, { onError = showError } = {}) {
   const [error, setError] = useState(null);
   // State would lag one render behind a double tap.
   const isRunning = useRef(false);
+  // After a new attempt or an unmount, a retry would repeat a finished or abandoned action.
+  const hideRetryOffer = useRef(null);
+  useEffect(() => () => hideRetryOffer.current?.(), []);
 
   async function run(...args) {
     if (isRunning.current) {
       return false;
     }
-    // The previous failure's offer to retry would repeat an action that now succeeds.
-    if (error && onError) {
-      hideSnackbar();
-    }
+    hideRetryOffer.current?.();
     isRunning.current = true;
     setIsPending(true);
     setError(null);
@@ -36,6 +36,9 @@ export function useAction(action, { onError = showError } = {}) {
       if (!isCancellation(actionError)) {
         setError(actionError);
         onError?.(actionError, { onRetry: () => run(...args) });
+        if (onError && actionError.isRetryable) {
+          hideRetryOffer.current = createSnackbarHider();
+        }
       }
       return false;
     } finally {

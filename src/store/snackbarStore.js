@@ -14,6 +14,16 @@ export function hideSnackbar() {
   useSnackbarStore.setState({ snackbar: null });
 }
 
+/** Returns a function that hides the present snackbar, unless another has replaced it. */
+export function createSnackbarHider() {
+  const { snackbar } = useSnackbarStore.getState();
+  return () => {
+    if (useSnackbarStore.getState().snackbar === snackbar) {
+      hideSnackbar();
+    }
+  };
+}
+
 /** Offers `onRetry` only when a second attempt may succeed. */
 export function showError(error, { onRetry } = {}) {
   if (isCancellation(error)) {

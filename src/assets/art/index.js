@@ -25,7 +25,6 @@ export const ART = {
   outdoors: require('./outdoors.webp'),
   party: require('./party.webp'),
   pause: require('./pause.webp'),
-  pin: require('./pin.webp'),
   search: require('./search.webp'),
   seedling: require('./seedling.webp'),
   selfie: require('./selfie.webp'),

@@ -11,6 +11,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useRegisterModal } from '../../store/modalStore';
+import { ScrollEdge, useScrollEdges } from './ScrollEdge';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 240;
@@ -37,6 +38,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { isScrolled, isOverflowing, scrollProps } = useScrollEdges();
   const sheetRef = useRef(null);
   const isOpenRef = useRef(false);
   const [slideOffset] = useState(() => new Animated.Value(0));
@@ -133,8 +135,10 @@ export function BottomSheet({
             {headerAction}
           </View>
         )}
+        <ScrollEdge isVisible={isScrolled && isOverflowing} />
         {scrollable ? (
           <ScrollView
+            {...scrollProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
@@ -145,7 +149,12 @@ export function BottomSheet({
         ) : (
           <View style={[styles.scroll, styles.content]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <>
+            <ScrollEdge isVisible={isOverflowing} />
+            <View style={styles.footer}>{footer}</View>
+          </>
+        )}
       </View>
     </RBSheet>
   );

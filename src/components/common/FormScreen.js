@@ -6,9 +6,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing, useTheme } from '../../constants/theme';
+import { spacing, useTheme } from '../../constants/theme';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollEdge, useScrollEdges } from './ScrollEdge';
 import { Text } from './Text';
 
 export function FormScreen({
@@ -24,27 +25,17 @@ export function FormScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
-  // A divider marks each edge that cuts through the content.
-  const isOverflowing = contentHeight - viewportHeight > spacing.md;
-  const getDividerStyle = isVisible => ({
-    borderTopWidth: sizes.border,
-    borderTopColor: isVisible ? colors.divider : colors.transparent,
-  });
+  const { isScrolled, isOverflowing, scrollProps } = useScrollEdges();
 
   return (
     <Screen grouped={grouped}>
       {header}
-      <View style={getDividerStyle(isScrolled)} />
+      <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(width, height) => setContentHeight(height)}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        {...scrollProps}
         contentContainerStyle={[
           styles.content,
           styles.sidePadding,
@@ -64,12 +55,12 @@ export function FormScreen({
       {footer && (
         // The open keyboard covers the bottom inset, so the footer rises that much less.
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <ScrollEdge isVisible={isOverflowing} />
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
               styles.sidePadding,
-              getDividerStyle(isOverflowing),
               {
                 backgroundColor: grouped
                   ? colors.groupedBackground

@@ -4,13 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollEdge, useScrollEdges } from './ScrollEdge';
 
 export function ScrollScreen({ title, grouped, contentStyle, children }) {
   const insets = useSafeAreaInsets();
+  const { isScrolled, scrollProps } = useScrollEdges();
   return (
     <Screen grouped={grouped} edges={['top']}>
       <ScreenHeader title={title} />
+      <ScrollEdge isVisible={isScrolled} />
       <ScrollView
+        {...scrollProps}
         contentContainerStyle={[
           styles.content,
           contentStyle,

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiFailure, mockApi, renderScreen } from '../../../testing';
+import {
+  apiFailure,
+  mockApi,
+  networkFailure,
+  renderScreen,
+} from '../../../testing';
 import { EmailScreen } from './EmailScreen';
 
 async function submitEmail(email) {
@@ -40,4 +45,16 @@ test.each([
       name: 'Enter an address like you@example.com',
     }),
   ).toBeVisible();
+});
+
+test('leaving the screen removes the offer to retry', async () => {
+  mockApi({ 'POST /auth/email/code': networkFailure() });
+  const { user } = await renderScreen(EmailScreen, { member: null });
+  await user.paste(screen.getByLabelText('Email'), 'ana@example.com');
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });

@@ -1,19 +1,29 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HaloArt } from '../../../components/common';
+import { sizes } from '../../../constants/theme';
 
-const WINDOW_HEIGHT_RATIO = 0.26;
+const MAX_SIZE = 220;
 
-/** Art in the middle of the space that a short step leaves free. */
+/** Art that fits the space which a short step leaves free, and never makes it scroll. */
 export function StepArt({ source }) {
-  const { height } = useWindowDimensions();
+  const [freeHeight, setFreeHeight] = useState(0);
   return (
-    <View style={styles.space}>
-      <HaloArt source={source} size={height * WINDOW_HEIGHT_RATIO} />
+    <View
+      onLayout={event => setFreeHeight(event.nativeEvent.layout.height)}
+      style={styles.space}
+    >
+      {freeHeight >= sizes.art && (
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+          <HaloArt source={source} size={Math.min(MAX_SIZE, freeHeight)} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  space: { flexGrow: 1, justifyContent: 'center' },
+  space: { flexGrow: 1 },
+  center: { justifyContent: 'center' },
 });

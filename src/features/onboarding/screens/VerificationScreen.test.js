@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DeviceError } from '../../../services/DeviceError';
 import { useSessionStore } from '../../../store/sessionStore';
@@ -153,5 +153,17 @@ test('copies the support address when no mail app opens', async () => {
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith(
     services.config.supportEmail,
+  );
+});
+
+test('asks to allow notifications after submitting', async () => {
+  mockSubmission();
+  const { services, pressButtons } = await renderVerification(APPLICANT);
+  services.notifications.getPermission.mockResolvedValue('undetermined');
+
+  await pressButtons(...SUBMISSION_BUTTONS);
+
+  await waitFor(() =>
+    expect(services.notifications.requestPermission).toHaveBeenCalled(),
   );
 });

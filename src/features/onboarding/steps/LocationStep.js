@@ -44,7 +44,7 @@ export function LocationStep({ header, onDone }) {
         </>
       }
     >
-      <StepArt source={ART.pin} />
+      <StepArt source={ART.map} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { uploadMedia } from '../../../services/api/media';
 import { createMemberStore } from '../../../store/createStore';
 import { removeReleasedFiles } from '../../../store/removeReleasedFiles';
 import { useSessionStore } from '../../../store/sessionStore';
+import { offerNotifications } from '../../notifications/offerNotifications';
 import { useOnboardingStore } from './useOnboardingStore';
 
 export const DOCUMENT_KINDS = ['selfie', 'id_document'];
@@ -66,6 +67,8 @@ export const useVerificationStore = createMemberStore((set, get) => {
       }
       set({ documents: {} });
       useOnboardingStore.getState().clearDraft();
+      // The moderator's decision arrives as a notification.
+      offerNotifications();
     },
   };
 });

@@ -52,18 +52,22 @@ export function CitySearch({ onSelect }) {
           />
         ))}
       </View>
-      {cities.length === 0 && (
+      {!hasQuery && (
         <View style={styles.hint}>
-          <HaloArt source={hasQuery ? ART.search : ART.map} />
-          {hasQuery && (
-            <Text role="status" variant="item" align="center">
-              {t('profile.location.noCities')}
-            </Text>
-          )}
+          <HaloArt source={ART.map} />
           <Text variant="small" color="textSecondary" align="center">
-            {hasQuery
-              ? t('profile.location.noCitiesHint')
-              : t('profile.location.searchHint')}
+            {t('profile.location.searchHint')}
+          </Text>
+        </View>
+      )}
+      {/* Without art, so that the open keyboard does not cover the text. */}
+      {hasQuery && cities.length === 0 && (
+        <View style={styles.hint}>
+          <Text role="status" variant="item" align="center">
+            {t('profile.location.noCities')}
+          </Text>
+          <Text variant="small" color="textSecondary" align="center">
+            {t('profile.location.noCitiesHint')}
           </Text>
         </View>
       )}

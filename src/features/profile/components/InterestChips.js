@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../../components/common';
 import { getInterestIcon } from '../interests';
 
-export function InterestChips({ interests, variant }) {
+export function InterestChips({ interests, variant, style }) {
   const { t } = useTranslation();
   return (
-    <ChipGroup>
+    <ChipGroup style={style}>
       {interests.map(interest => (
         <Chip
           key={interest}

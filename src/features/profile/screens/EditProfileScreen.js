@@ -31,7 +31,8 @@ export function EditProfileScreen({ navigation }) {
   // An effect, because the guard must render as clean before the screen can close.
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      // The preview may have opened above this screen during the request.
+      navigation.popTo('Tabs');
     }
   }, [isSaved, navigation]);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormScreen, Text } from '../../../components/common';
+import { ScrollScreen, Text } from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useServices } from '../../../services/ServicesContext';
 import { GuidelinesList } from '../../safety/components/GuidelinesList';
@@ -34,11 +34,11 @@ export function DocumentScreen({ route }) {
   const { name } = route.params;
 
   return (
-    <FormScreen
+    <ScrollScreen
       title={t(`documents.${name}.title`)}
-      subtitle={t(`documents.${name}.intro`)}
       contentStyle={styles.content}
     >
+      <Text>{t(`documents.${name}.intro`)}</Text>
       {name === 'guidelines' && <GuidelinesList />}
       {SECTIONS_BY_DOCUMENT[name].map(section => (
         <View key={section} style={styles.section}>
@@ -53,7 +53,7 @@ export function DocumentScreen({ route }) {
       <Text selectable variant="small" color="textSecondary">
         {t('documents.contact', { email: config.supportEmail })}
       </Text>
-    </FormScreen>
+    </ScrollScreen>
   );
 }
 
