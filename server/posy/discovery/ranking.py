@@ -8,10 +8,11 @@ from uuid import UUID
 
 from django.db.models import Exists, F, Func, IntegerField, OuterRef, Q, QuerySet
 from django.db.models.functions import Ceil
+from django.db.models.lookups import GreaterThan
 from django.utils import timezone
 from django_stubs_ext import WithAnnotations
 
-from posy.accounts.catalog import encode_interests
+from posy.accounts.catalog import INTEREST_BITS, encode_interests
 from posy.accounts.models import User
 from posy.billing.selectors import require_premium
 from posy.common import limits
@@ -70,6 +71,11 @@ def subtract_years(day: date, year_count: int) -> date:
         return date(day.year - year_count, 2, 28)
 
 
+def build_interest_overlap(interests: Sequence[str]) -> GreaterThan:
+    """Return a condition that holds for a member with any of `interests`."""
+    return GreaterThan(F("interest_mask").bitand(encode_interests(interests)), 0)
+
+
 def apply_profile_filters(
     users: QuerySet[User], filters: DiscoverFilters, today: date
 ) -> QuerySet[User]:
@@ -78,8 +84,7 @@ def apply_profile_filters(
     if filters.max_age is not None:
         users = users.filter(birth_date__gt=subtract_years(today, filters.max_age + 1))
     if filters.interests:
-        matching_bits = F("interest_mask").bitand(encode_interests(filters.interests))
-        users = users.alias(matching_bits=matching_bits).filter(matching_bits__gt=0)
+        users = users.filter(build_interest_overlap(filters.interests))
     if filters.vibes:
         users = users.filter(vibe__in=filters.vibes)
     if filters.verified_recently:
@@ -113,29 +118,55 @@ def filter_ranked_after(candidates: Candidates, rank: Rank) -> Candidates:
     )
 
 
-def estimate_min_shared_counts(candidates: Candidates, row_count: int) -> list[int]:
-    """Return the minimum shared counts to try. The last is certain to admit the first rows."""
+def sample_interest_masks(candidates: Candidates) -> list[int]:
     # Unordered, so that the scan stops as soon as the sample is full.
-    sample = candidates.values_list("shared_count", flat=True)[:SAMPLE_SIZE]
+    sample = candidates.values_list("interest_mask", flat=True)[:SAMPLE_SIZE]
     # A cursor never starts parallel workers, which would take longer than the sample itself.
-    shared_counts: list[int] = sorted(sample.iterator(), reverse=True)
-    certain_count = shared_counts[row_count - 1] if len(shared_counts) >= row_count else 0
-    if len(shared_counts) < SAMPLE_SIZE:
+    return list(sample.iterator())
+
+
+def estimate_min_shared_counts(viewer: User, sample: list[int], row_count: int) -> list[int]:
+    """Return the minimum shared counts to try. The last is certain to admit the first rows."""
+    counts = sorted(((mask & viewer.interest_mask).bit_count() for mask in sample), reverse=True)
+    certain_count = counts[row_count - 1] if len(counts) >= row_count else 0
+    if len(counts) < SAMPLE_SIZE:
         return [certain_count]
-    return sorted({shared_counts[LIKELY_SAMPLE_INDEX], certain_count}, reverse=True)
+    return sorted({counts[LIKELY_SAMPLE_INDEX], certain_count}, reverse=True)
 
 
-def get_top_ranks(candidates: Candidates, row_count: int) -> list[Rank]:
+def sort_rarest_first(interests: list[str], sample: list[int]) -> list[str]:
+    def count_occurrences(interest: str) -> int:
+        return sum(1 for mask in sample if mask & INTEREST_BITS[interest])
+
+    return sorted(interests, key=count_occurrences)
+
+
+def filter_min_shared_count(
+    candidates: Candidates, interests: list[str], min_shared_count: int
+) -> Candidates:
+    if min_shared_count == 0:
+        return candidates
+    # Whoever lacks at most n of `interests` has one of the first n + 1. That test costs less than
+    # `bit_count`, and rejects the most rows when `interests` starts with the rarest.
+    max_missing_count = len(interests) - min_shared_count
+    overlap = build_interest_overlap(interests[: max_missing_count + 1])
+    return candidates.filter(overlap, shared_count__gte=min_shared_count)
+
+
+def get_top_ranks(candidates: Candidates, viewer: User, row_count: int) -> list[Rank]:
     """Return the first `row_count` ranks.
 
     If that many candidates reach a minimum shared count, nobody below it can be among them. The
     order is thus exact, while PostgreSQL skips the distance and the sort for most of the radius.
     """
-    ranked_rows = candidates.order_by("-shared_count", "distance_m", "id").values_list(
-        *Rank._fields
-    )
-    for min_shared_count in estimate_min_shared_counts(candidates, row_count):
-        rows = list(ranked_rows.filter(shared_count__gte=min_shared_count)[:row_count])
+    sample = sample_interest_masks(candidates)
+    interests = sort_rarest_first(viewer.interests, sample)
+    for min_shared_count in estimate_min_shared_counts(viewer, sample, row_count):
+        rows = list(
+            filter_min_shared_count(candidates, interests, min_shared_count)
+            .order_by("-shared_count", "distance_m", "id")
+            .values_list(*Rank._fields)[:row_count]
+        )
         if len(rows) == row_count:
             break
     return [Rank(shared_count, int(distance_m), id_) for shared_count, distance_m, id_ in rows]
@@ -152,7 +183,7 @@ def get_discover_page(
         candidates = filter_ranked_after(candidates, cursor)
 
     # The extra row shows whether another page exists.
-    ranks = get_top_ranks(candidates, PAGE_SIZE + 1)
+    ranks = get_top_ranks(candidates, viewer, PAGE_SIZE + 1)
     page_ranks = ranks[:PAGE_SIZE]
     users_by_id = User.objects.in_bulk([rank.id for rank in page_ranks])
     next_cursor = page_ranks[-1] if len(ranks) > PAGE_SIZE else None
