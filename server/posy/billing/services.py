@@ -1,6 +1,7 @@
 from django.db import transaction
 
 from posy.accounts.models import User
+from posy.accounts.selectors import lock_user
 from posy.accounts.services import publish_account_change
 from posy.billing.models import Purchase
 from posy.billing.receipts import verify_receipt
@@ -15,7 +16,7 @@ def redeem_receipt(*, user: User, token: str) -> User:
     if receipt.user_id != user.id:
         raise ApiError("receipt_wrong_member", "receipt belongs to another member.", status=403)
 
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_user(user.id)
     if Purchase.objects.filter(transaction_id=receipt.transaction_id).exists():
         return user
     if receipt.is_trial and has_used_trial(user=user):

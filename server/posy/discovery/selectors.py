@@ -20,6 +20,10 @@ def get_discoverable_users(*, viewer: User) -> QuerySet[User]:
     return filter_visible_users(User.objects.filter(is_paused=False, is_auto_hidden=False), viewer)
 
 
+def is_visible(*, user_id: UUID, viewer: User) -> bool:
+    return filter_visible_users(User.objects.filter(id=user_id), viewer).exists()
+
+
 def list_unanswered_likes(*, user: User) -> QuerySet[Swipe]:
     """Return the likes that `user` received from members whom she has not swiped."""
     sender = get_discoverable_users(viewer=user).filter(id=OuterRef("from_user_id"))
@@ -43,7 +47,7 @@ def get_active_match(*, user_id: UUID, other_user_id: UUID) -> Match | None:
 
 
 def get_relationship_for_user(*, user: User, other_user_id: UUID) -> Relationship:
-    if not filter_visible_users(User.objects.filter(id=other_user_id), user).exists():
+    if not is_visible(user_id=other_user_id, viewer=user):
         raise NotFoundError(f"user_id={other_user_id} does not exist.")
     swipe = Swipe.objects.filter(from_user=user, to_user_id=other_user_id).first()
     match = get_active_match(user_id=user.id, other_user_id=other_user_id)

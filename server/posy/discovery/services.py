@@ -14,7 +14,7 @@ from posy.common.errors import ApiError, NotFoundError
 from posy.common.realtime import publish_event
 from posy.discovery.models import Match, MatchState, Swipe, SwipeAction, SwipeQuota
 from posy.discovery.quotas import consume_swipe_quota, get_swipe_quota
-from posy.discovery.selectors import filter_pair_matches, get_active_match, list_matches
+from posy.discovery.selectors import filter_pair_matches, get_active_match, is_visible, list_matches
 from posy.notifications.services import send_notification
 
 
@@ -30,10 +30,6 @@ def lock_pair(user_id: UUID, other_user_id: UUID) -> dict[UUID, User]:
     """Lock both members and return them by id. Locking in id order prevents deadlocks."""
     users = User.objects.filter(id__in=[user_id, other_user_id]).order_by("id")
     return {user.id: user for user in users.select_for_update(no_key=True)}
-
-
-def is_visible(target: User, viewer: User) -> bool:
-    return filter_visible_users(User.objects.filter(id=target.id), viewer).exists()
 
 
 def notify_match(*, match: Match, recipient: User, other_user: User) -> None:
@@ -72,10 +68,10 @@ def create_swipe(*, user: User, target_id: UUID, action: str) -> SwipeResult:
     if previous_action in (action, SwipeAction.LIKE):
         # The first response may have been lost, so the repeat reports the match again.
         match = get_active_match(user_id=user.id, other_user_id=target.id)
-        visible_match = match if match and is_visible(target, user) else None
+        visible_match = match if match and is_visible(user_id=target.id, viewer=user) else None
         return SwipeResult(False, get_swipe_quota(user=user), visible_match, target)
 
-    if not is_visible(target, user):
+    if not is_visible(user_id=target.id, viewer=user):
         raise NotFoundError(f"user_id={target_id} does not exist.")
     quota = consume_swipe_quota(user=user)
     if previous_action:
