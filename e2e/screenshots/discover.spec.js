@@ -8,6 +8,7 @@ import {
   getDemoMember,
   MAIN_VARIANTS,
   navigateTo,
+  setLanguage,
   setOffline,
   stallRequests,
   test,
@@ -115,6 +116,25 @@ test('discover: match and relationships', async ({ openApp }) => {
   }
 });
 
+test('discover: longest content', async ({ openApp }) => {
+  const longName = 'Maria Wolfeschlegelsteinhausen Bergerdor';
+  const [ana, maria] = await createNeighbours(
+    { lat: 53.32, lng: -3.83 },
+    ['Ana', longName],
+    { cityName: 'Llanfairpwllgwyngyllgogerychwyrndrobwll', isPremium: true },
+  );
+  await likeMember(maria, ana);
+  const page = await openApp(ana);
+  await expect(getCard(page, longName)).toBeVisible();
+  await captureScreen(page, 'discover/stack-longest', { variants: ['small'] });
+  await page.getByRole('tab', { name: 'Likes' }).click();
+  await expect(getButton(page, `Like ${longName} back`)).toBeVisible();
+  await captureScreen(page, 'likes/longest');
+  await getButton(page, `Like ${longName} back`).click();
+  await expect(getButton(page, 'Say hi')).toBeVisible();
+  await captureScreen(page, 'discover/match-longest');
+});
+
 test('discover: ad and offline', async ({ openApp }) => {
   const page = await openApp(
     await createMember({
@@ -137,6 +157,8 @@ test('discover: ad and offline', async ({ openApp }) => {
   await getButton(page, 'Pass').click();
   await setOffline(page, true);
   await captureScreen(page, 'discover/offline');
+  await page.getByRole('tab', { name: 'Likes' }).click();
+  await captureScreen(page, 'likes/offline');
 });
 
 test('discover: empty stack with nearby Plans', async ({ openApp }) => {
@@ -198,6 +220,11 @@ test('subscription: Liked You and the offer', async ({ openApp }) => {
   await getButton(page, 'See who liked you').click();
   await expect(getButton(page, 'Start free trial')).toBeVisible();
   await captureScreen(page, 'subscription/offer', { variants });
+  await setLanguage(page, 'de');
+  await captureScreen(page, 'subscription/offer-german', {
+    variants: ['small'],
+  });
+  await setLanguage(page, 'en');
 
   await getButton(page, 'Restore').click();
   await captureScreen(page, 'subscription/nothing-to-restore');

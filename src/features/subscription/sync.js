@@ -6,17 +6,26 @@ import { receiptSync } from './store/receiptSync';
 import { usePromotionsStore } from './store/usePromotionsStore';
 
 export function startSync({ stage }) {
-  function refreshSubscription() {
-    receiptSync.run();
+  function refreshPromotions() {
     if (stage === 'member' && !useSessionStore.getState().user.isPremium) {
       usePromotionsStore.getState().loadPromotions().catch(logError);
     }
+  }
+
+  function refreshSubscription() {
+    receiptSync.run();
+    refreshPromotions();
+  }
+
+  function handleSessionChange({ user }, { user: previousUser }) {
+    if (user && user.language !== previousUser?.language) refreshPromotions();
   }
 
   refreshSubscription();
   const stopFunctions = [
     onReconnect(refreshSubscription),
     onForeground(refreshSubscription),
+    useSessionStore.subscribe(handleSessionChange),
     receiptSync.cancel,
   ];
   return () => stopFunctions.forEach(stop => stop());

@@ -2,7 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { getServices } from '../../services/registry';
 import { useSessionStore } from '../../store/sessionStore';
-import { mockApi, signInAs } from '../../testing';
+import { buildUser, mockApi, signInAs } from '../../testing';
+import { usePromotionsStore } from './store/usePromotionsStore';
 import { useSubscriptionStore } from './store/useSubscriptionStore';
 import { startSync } from './sync';
 
@@ -34,4 +35,18 @@ test('uploads a renewal that the store holds', async () => {
   stopSync = startSync({ stage: 'member' });
 
   await waitFor(() => expect(isPremium()).toBe(true));
+});
+
+test('loads the ads of a new language', async () => {
+  const getLanguage = () => useSessionStore.getState().user.language;
+  const getTitle = () => usePromotionsStore.getState().promotions[0]?.title;
+  mockApi({
+    'GET /promotions': () => ({ results: [{ title: getLanguage() }] }),
+  });
+  stopSync = startSync({ stage: 'member' });
+  await waitFor(() => expect(getTitle()).toBe('en'));
+
+  useSessionStore.getState().setUser(buildUser({ language: 'de' }));
+
+  await waitFor(() => expect(getTitle()).toBe('de'));
 });

@@ -6,15 +6,13 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { createStyles, radius, spacing } from '../../../constants/theme';
+import { createStyles, spacing } from '../../../constants/theme';
 import { AdCard } from './AdCard';
 import { ProfileCard } from './ProfileCard';
 import { SwipeableCard } from './SwipeableCard';
 
 const COMPACT_CARD_HEIGHT = 400;
 const NEXT_CARD_SCALE = 0.92;
-const NEXT_CARD_OVERHANG = spacing.sm;
-const UNCOVERED_DRAG_PROGRESS = 0.15;
 
 function StackLayer({
   card,
@@ -26,7 +24,6 @@ function StackLayer({
   onSwipe,
   onOpen,
 }) {
-  const styles = useStyles();
   const userId = card.profile?.id;
   // A stable handler keeps the carousel from rebuilding its gesture during a drag.
   const handleSwipe = useCallback(
@@ -41,19 +38,8 @@ function StackLayer({
     const scale = isTop
       ? 1
       : interpolate(dragProgress.get(), [0, 1], [NEXT_CARD_SCALE, 1]);
-    const overhang = isTop ? 0 : NEXT_CARD_OVERHANG * (1 - dragProgress.get());
-    return {
-      transform: [
-        { translateY: (size.height * (1 - scale)) / 2 + overhang },
-        { scale },
-      ],
-    };
+    return { transform: [{ scale }] };
   });
-
-  // A plain cover makes the edge that shows under the top card look the same for every photo.
-  const coverStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - dragProgress.get() / UNCOVERED_DRAG_PROGRESS),
-  }));
 
   return (
     <Animated.View
@@ -88,11 +74,6 @@ function StackLayer({
           />
         )}
       </SwipeableCard>
-      {!isTop && (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.cover, coverStyle]}
-        />
-      )}
     </Animated.View>
   );
 }
@@ -132,12 +113,10 @@ export function CardStack({ cards, isLocked, topCardRef, onSwipe, onOpen }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  cover: { borderRadius: radius.lg, backgroundColor: colors.primaryTintStrong },
+const useStyles = createStyles(() => ({
   stack: {
     flex: 1,
     marginHorizontal: spacing.md,
-    marginBottom: NEXT_CARD_OVERHANG,
     zIndex: 1,
   },
 }));

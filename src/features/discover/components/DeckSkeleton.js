@@ -18,5 +18,5 @@ export function DeckSkeleton() {
 }
 
 const useStyles = createStyles(() => ({
-  card: { flex: 1, marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  card: { flex: 1, marginHorizontal: spacing.md },
 }));

@@ -58,14 +58,14 @@ export function DiscoverHeader({
       <IconButton
         icon="tune-variant"
         label={t('discover.filters.title')}
-        variant={isFiltered ? 'tint' : 'outline'}
         onPress={onOpenFilters}
+        style={isFiltered && styles.activeFilters}
       />
     </View>
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,4 +75,8 @@ const useStyles = createStyles(() => ({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
+  activeFilters: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button } from '../../../components/common';
 import { limits } from '../../../constants/rules.json';
+import { createStyles, spacing } from '../../../constants/theme';
 import { formatDistance, formatNumber } from '../../../i18n/format';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { requestPremium } from '../../subscription/requestPremium';
@@ -13,6 +14,7 @@ import { LockedFilters, PremiumFilters } from './PremiumFilters';
 
 export function FilterSheet({ visible, onVisibleChange }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isPremium } = useCurrentUser();
   const { filters, updateFilters } = useFiltersStore();
   const [changes, setChanges] = useState({});
@@ -55,6 +57,7 @@ export function FilterSheet({ visible, onVisibleChange }) {
           variant="text"
           size="small"
           onPress={() => setChanges(DEFAULT_FILTERS)}
+          style={styles.clear}
         />
       }
       footer={
@@ -86,3 +89,6 @@ export function FilterSheet({ visible, onVisibleChange }) {
     </BottomSheet>
   );
 }
+
+// Cancels the button's padding, so that its label aligns with the values below.
+const useStyles = createStyles(() => ({ clear: { marginEnd: -spacing.md } }));

@@ -157,6 +157,7 @@ export function FilterRangeSlider({
 const useStyles = createStyles(({ colors, shadows }) => ({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginEnd: spacing.sm },
+  // The margin keeps a thumb at either end clear of Android's back gesture.
   slider: { height: sizes.touchTarget, marginHorizontal: THUMB_SIZE / 2 },
   thumb: {
     borderWidth: THUMB_BORDER_WIDTH,

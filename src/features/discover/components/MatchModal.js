@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import {
   spacing,
   useTheme,
 } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { navigate } from '../../../navigation/navigationRef';
 import { useServices } from '../../../services/ServicesContext';
 import { useModalLock } from '../../../store/modalStore';
@@ -20,6 +21,8 @@ import { useMatchStore } from '../store/useMatchStore';
 import { MatchPhotos } from './MatchPhotos';
 
 const MAX_INTEREST_COUNT = 3;
+const COMPACT_WINDOW_HEIGHT = 640;
+const LONG_NAME_LENGTH = 16;
 
 // One modal shows each waiting match in turn, because iOS drops a modal that opens as another closes.
 function MatchDialog() {
@@ -34,6 +37,10 @@ function MatchDialog() {
   const [{ user, channelId }] = matches;
   const title = t('discover.match.title', { name: user.firstName });
   const closeModal = () => setIsVisible(false);
+  const { height } = useWindowDimensions();
+  const isCompact =
+    height < COMPACT_WINDOW_HEIGHT || user.firstName.length > LONG_NAME_LENGTH;
+  useAnnouncement(title);
 
   function dismissMatch() {
     if (matches.length > 1) removeMatch(user.id);
@@ -75,11 +82,11 @@ function MatchDialog() {
             otherPhotoUrl={user.photos[0]?.url}
           />
           <Text
-            variant="display"
+            variant={isCompact ? 'heading' : 'display'}
             color="primary"
             role="heading"
             align="center"
-            style={styles.title}
+            style={isCompact ? styles.compactTitle : styles.title}
           >
             {title}
           </Text>
@@ -128,7 +135,8 @@ const useStyles = createStyles(() => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  title: { marginTop: spacing.md },
+  title: { marginTop: spacing.lg },
+  compactTitle: { marginTop: spacing.sm },
   interests: { justifyContent: 'center' },
   actions: {
     gap: spacing.ms,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderComponent } from '../../../testing';
 import { buildProfile } from '../../../testing/buildProfile';
@@ -34,4 +35,13 @@ test('a second match shows after the first is dismissed', async () => {
   expect(
     await screen.findByRole('heading', { name: 'You and Cleo clicked!' }),
   ).toBeOnTheScreen();
+});
+
+test('announces the match to a screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  addMatch('Bea');
+
+  await renderComponent(<MatchModal />);
+
+  expect(announce).toHaveBeenCalledWith('You and Bea clicked!');
 });

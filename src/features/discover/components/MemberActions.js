@@ -14,6 +14,8 @@ export function MemberActions({ profile, action, channelId }) {
   const name = profile.firstName;
 
   function swipeAndLeave(newAction) {
+    // The buttons stay on screen during the exit transition, where a second tap could hit Like.
+    if (!navigation.isFocused()) return;
     // Without swipes left she stays, so that the Paywall returns her to this profile.
     if (canSwipe()) navigation.goBack();
     swipeMember(profile.id, newAction);

@@ -10,6 +10,8 @@ import { PhotoPager } from './PhotoPager';
 import { TapTarget } from './TapTarget';
 
 const MAX_CHIP_COUNT = 3;
+const FADE_HEIGHT = 120;
+const COMPACT_FADE_HEIGHT = 56;
 const CAPTION_PROPS = {
   color: 'onMedia',
   numberOfLines: 2,
@@ -38,7 +40,9 @@ export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
             {formatDistance(distanceKm)}
           </Text>
         </View>
-        <PhotoCaption fadeHeight={isCompact ? spacing.xxl : sizes.art}>
+        <PhotoCaption
+          fadeHeight={isCompact ? COMPACT_FADE_HEIGHT : FADE_HEIGHT}
+        >
           <TapTarget
             disabled={!isActive}
             onPress={() => onOpen(profile)}
@@ -86,7 +90,7 @@ export function ProfileCard({ profile, isActive, isCompact, onOpen }) {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, shadows, isDark }) => ({
   shadow: {
     flex: 1,
     borderRadius: radius.lg,
@@ -99,6 +103,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderRadius: radius.lg,
     overflow: 'hidden',
     backgroundColor: colors.fillStrong,
+    // The caption is as dark as the dark background.
+    borderWidth: isDark ? sizes.border : 0,
+    borderColor: colors.divider,
   },
   distance: {
     alignSelf: 'flex-start',
@@ -112,12 +119,14 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.mediaScrim,
     pointerEvents: 'none',
   },
-
   summary: { padding: spacing.md, paddingTop: 0 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   infoIcon: { flexGrow: 1, alignItems: 'flex-end' },
+  // A chip that wraps is clipped, so that the caption keeps its height.
   chips: {
+    maxHeight: sizes.chip + spacing.sm,
+    overflow: 'hidden',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,

@@ -76,8 +76,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingTop: spacing.ms,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
   frame: {
     width: BUTTON_SIZE,

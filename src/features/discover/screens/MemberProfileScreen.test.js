@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiFailure, mockApi, renderScreen } from '../../../testing';
 import { buildProfile, buildQuota } from '../../../testing/buildProfile';
 import { useDeckStore } from '../store/useDeckStore';
+import { useSwipeQueueStore } from '../store/useSwipeQueueStore';
 import { MemberProfileScreen } from './MemberProfileScreen';
 
 const renderProfile = () =>
@@ -29,6 +30,27 @@ test('Like sends the swipe and goes back', async () => {
     }),
   );
   expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('a second tap during the exit transition makes no swipe', async () => {
+  const api = mockMember();
+  await renderProfile();
+  const passButton = await screen.findByRole('button', { name: 'Pass' });
+  const likeButton = screen.getByRole('button', { name: 'Like' });
+
+  await act(async () => {
+    await Promise.all([
+      fireEvent.press(passButton),
+      fireEvent.press(likeButton),
+    ]);
+  });
+
+  await waitFor(() =>
+    expect(useSwipeQueueStore.getState().entries).toEqual([]),
+  );
+  expect(
+    api.getRequests('POST /swipes').map(({ body }) => body.action),
+  ).toEqual(['pass']);
 });
 
 test('a passed member can be liked but not passed again', async () => {

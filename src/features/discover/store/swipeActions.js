@@ -3,6 +3,7 @@ import { getServices } from '../../../services/registry';
 import { useSessionStore } from '../../../store/sessionStore';
 import { showError } from '../../../store/snackbarStore';
 import { createRetryingTask } from '../../../utils/createRetryingTask';
+import { isCancellation } from '../../../utils/errors';
 import { requestPremium } from '../../subscription/requestPremium';
 import { useDeckStore } from './useDeckStore';
 import { useMatchStore } from './useMatchStore';
@@ -44,15 +45,15 @@ async function sendQueuedEntries() {
       await sendEntry(entry);
     } catch (error) {
       if (error.code === 'swipe_limit_reached') return handleQuotaRefusal();
-      if (
-        error.isRetryable ||
-        error.code === 'cancelled' ||
-        error.status === 401
-      )
+      if (error.isRetryable || isCancellation(error) || error.status === 401)
         throw error;
-      getQueue().removeEntry(entry);
-      // A member who has left or blocked her disappears without a word.
-      if (error.code !== 'not_found') showError(error);
+      if (error.code === 'not_found') {
+        // No message, which could reveal a block.
+        getQueue().removeEntry(entry);
+      } else {
+        getQueue().rejectEntry(entry);
+        showError(error);
+      }
     }
   }
 }

@@ -18,6 +18,7 @@ import { useDeckStore } from './useDeckStore';
 import { useMatchStore } from './useMatchStore';
 import {
   selectRemainingSwipeCount,
+  selectSwipeAction,
   useSwipeQueueStore,
 } from './useSwipeQueueStore';
 
@@ -186,4 +187,31 @@ test('a match in the response is queued for its modal', async () => {
   await swipeMember('bea', 'like');
 
   expect(useMatchStore.getState().matches).toEqual([match]);
+});
+
+test('a refused swipe no longer counts as made', async () => {
+  mockApi({ 'POST /swipes': apiFailure(403, 'permission_denied') });
+
+  await act(() => swipeMember('bea', 'like'));
+
+  expect(selectSwipeAction(getQueue(), 'bea')).toBeNull();
+});
+
+test('an undo during a reload keeps the restored card', async () => {
+  mockApi({
+    'POST /swipes': ACCEPTED,
+    'DELETE /swipes/:userId': {},
+    'GET /discover': async () => {
+      await undoLastPass();
+      return { results: [buildProfile('Cleo')], next: null, quota: null };
+    },
+  });
+  const query = { radiusKm: 25 };
+  useDeckStore.setState({ query, profiles: [buildProfile('Bea')] });
+  await swipeMember('bea', 'pass');
+
+  await useDeckStore.getState().loadDeck(query);
+
+  const ids = useDeckStore.getState().profiles.map(({ id }) => id);
+  expect(ids).toEqual(['bea', 'cleo']);
 });

@@ -17,6 +17,19 @@ async function fetchUnswipedPage(query, cursor) {
   return { profiles, cursor: page.next };
 }
 
+/** Puts `topProfile` first if she is in `profiles`, or if the response may predate an undo of her. */
+function keepTopProfile(profiles, topProfile) {
+  if (!topProfile) return profiles;
+  const { actionsByUserId } = useSwipeQueueStore.getState();
+  const reloadedProfile = profiles.find(({ id }) => id === topProfile.id);
+  if (!reloadedProfile && actionsByUserId[topProfile.id] !== 'undo')
+    return profiles;
+  return [
+    reloadedProfile ?? topProfile,
+    ...profiles.filter(profile => profile !== reloadedProfile),
+  ];
+}
+
 export const useDeckStore = createPersistedStore(
   (set, get) => ({
     profiles: [],
@@ -37,15 +50,8 @@ export const useDeckStore = createPersistedStore(
       if (loadIndex !== get().loadIndex) return;
 
       const isSameQuery = JSON.stringify(query) === JSON.stringify(get().query);
-      const isTop = ({ id }) => isSameQuery && id === get().profiles[0]?.id;
-      set({
-        profiles: [
-          ...profiles.filter(isTop),
-          ...profiles.filter(profile => !isTop(profile)),
-        ],
-        query,
-        cursor,
-      });
+      const [topProfile] = isSameQuery ? get().profiles : [];
+      set({ profiles: keepTopProfile(profiles, topProfile), query, cursor });
     },
 
     async refillDeck() {

@@ -32,6 +32,14 @@ export const useSwipeQueueStore = createPersistedStore(
       });
     },
 
+    /** Removes an entry that the server refused, and rolls back its action. */
+    rejectEntry(entry) {
+      get().removeEntry(entry);
+      set({
+        actionsByUserId: { ...get().actionsByUserId, [entry.userId]: null },
+      });
+    },
+
     /** Responses arrive in any order, and within one day the lowest count is the newest. */
     receiveQuota(quota) {
       const knownQuota = get().quota;

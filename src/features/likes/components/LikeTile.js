@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDistance, joinDetails } from '../../../i18n/format';
 import { resolveMediaUrl } from '../../../services/api/client';
 import { useServices } from '../../../services/ServicesContext';
@@ -12,9 +13,9 @@ import {
 } from '../../discover/components/PhotoCaption';
 
 const PHOTO_ASPECT_RATIO = 3 / 4;
+const FADE_HEIGHT = 48;
 const CAPTION_PROPS = {
   color: 'onMedia',
-  numberOfLines: 1,
   maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
 };
 
@@ -22,6 +23,7 @@ export function LikeTile({ profile, onOpen, onSwipe }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { CachedImage } = useServices();
+  const isNarrow = useIsNarrow();
   const { firstName: name, age, photos, distanceKm, sharedInterests } = profile;
 
   return (
@@ -34,14 +36,15 @@ export function LikeTile({ profile, onOpen, onSwipe }) {
             style={StyleSheet.absoluteFill}
           />
         )}
-        <PhotoCaption fadeHeight={spacing.xxl} style={styles.caption}>
-          <Text variant="item" {...CAPTION_PROPS}>
+        <PhotoCaption fadeHeight={FADE_HEIGHT} style={styles.caption}>
+          <Text variant="item" numberOfLines={2} {...CAPTION_PROPS}>
             {t('profile.nameAndAge', { name, age })}
           </Text>
-          <Text variant="caption" {...CAPTION_PROPS}>
+          <Text variant="caption" numberOfLines={1} {...CAPTION_PROPS}>
             {joinDetails([
               distanceKm !== null && formatDistance(distanceKm),
-              sharedInterests.length > 0 &&
+              !isNarrow &&
+                sharedInterests.length > 0 &&
                 t('likes.sharedCount', { count: sharedInterests.length }),
             ])}
           </Text>

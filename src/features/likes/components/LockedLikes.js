@@ -62,9 +62,9 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flex: 1,
     justifyContent: 'flex-end',
-
     borderRadius: radius.lg,
     overflow: 'hidden',
+    backgroundColor: colors.fillStrong,
   },
   image: { position: 'absolute', top: 0, width: '100%', height: '100%' },
   bar: {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  Icon,
   IconButton,
   PosyMark,
   Spinner,
@@ -11,14 +10,8 @@ import {
   Touchable,
 } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumGradient } from './PremiumGradient';
-
-const BENEFITS = [
-  { name: 'swipes', icon: 'infinity' },
-  { name: 'likes', icon: 'hand-wave' },
-  { name: 'filters', icon: 'tune-variant' },
-  { name: 'ads', icon: 'eye-off-outline' },
-];
 
 /** `reason` names the benefit that she was reaching for, which is highlighted. */
 export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
@@ -65,24 +58,12 @@ export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
       {reason === 'swipes' && (
         <Text color="onMedia">{t('subscription.swipeLimitReached')}</Text>
       )}
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ name, icon }) => (
-          <View
-            key={name}
-            style={[styles.benefit, name === reason && styles.requestedBenefit]}
-          >
-            <Icon name={icon} color="onMedia" />
-            <Text variant="label" color="onMedia">
-              {t(`subscription.benefits.${name}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <PremiumBenefits highlightedName={reason} />
     </PremiumGradient>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(() => ({
   // The bottom padding includes the part that the offer's rounded corners cover.
   hero: {
     paddingHorizontal: spacing.lg,
@@ -102,24 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sm,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  title: { flex: 1 },
-  benefits: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-  benefit: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    alignItems: 'flex-start',
-    gap: spacing.xxs,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.ms,
-    borderRadius: radius.md,
-    borderWidth: sizes.border,
-    borderColor: colors.transparent,
-    backgroundColor: colors.premiumTile,
-  },
-  requestedBenefit: { borderColor: colors.onMedia },
+  title: { flexShrink: 1 },
 }));

@@ -47,5 +47,5 @@ const useStyles = createStyles(() => ({
     gap: spacing.ms,
     padding: spacing.md,
   },
-  details: { flex: 1 },
+  details: { flex: 1, alignItems: 'flex-start' },
 }));

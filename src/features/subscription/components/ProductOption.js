@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatPrice } from '../../../i18n/format';
 
 const MONTHS_PER_YEAR = 12;
@@ -16,6 +17,7 @@ export function ProductOption({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { period, price, currency } = product;
   const title = t(`subscription.periods.${period}.name`);
   const priceText = t(`subscription.periods.${period}.price`, {
@@ -32,23 +34,29 @@ export function ProductOption({
         aria-checked={isSelected}
         disabled={disabled}
         onPress={onPress}
-        style={[styles.option, isSelected && styles.selectedOption]}
+        style={[
+          styles.option,
+          isNarrow && styles.narrowOption,
+          isSelected && styles.selectedOption,
+        ]}
       >
         <Icon
           name={isSelected ? 'check-circle' : 'circle-outline'}
           color={isSelected ? 'primary' : 'fieldBorder'}
         />
-        <View style={styles.details}>
-          <View style={styles.period}>
-            <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.period}>
+          <Text variant="bodyStrong">{title}</Text>
+          {isNarrow ? (
+            <Text variant="small">{priceText}</Text>
+          ) : (
             <Text variant="caption" color="textSecondary">
               {t(`subscription.periods.${period}.note`, {
                 monthlyPrice: formatPrice(price / MONTHS_PER_YEAR, currency),
               })}
             </Text>
-          </View>
-          <Text variant="item">{priceText}</Text>
+          )}
         </View>
+        {!isNarrow && <Text variant="item">{priceText}</Text>}
       </Touchable>
       {trialText && (
         <View aria-hidden style={styles.trialBadge}>
@@ -72,18 +80,12 @@ const useStyles = createStyles(({ colors, gradients }) => ({
     borderWidth: sizes.borderThick,
     borderColor: colors.divider,
   },
+  narrowOption: { paddingVertical: spacing.xs },
   selectedOption: {
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  period: { flexGrow: 1, flexShrink: 1 },
+  period: { flex: 1 },
   trialBadge: {
     position: 'absolute',
     top: -spacing.ms,

@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused } from '@react-navigation/native';
 
 import { createStyles, radius, spacing } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../services/ServicesContext';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { showSnackbar } from '../../../store/snackbarStore';
@@ -24,8 +25,15 @@ export function PaywallScreen({ navigation, route }) {
   const checkout = useCheckout({
     onRestored: () => showSnackbar(t('subscription.restored')),
   });
+  const scrollRef = useRef(null);
 
   useEffect(() => settlePremiumRequest, []);
+
+  // On a small screen the notice lies below the visible area.
+  useEffect(() => {
+    if (checkout.notice) scrollRef.current.scrollToEnd();
+  }, [checkout.notice]);
+  useAnnouncement(checkout.notice?.message);
 
   // With a reason she was in the middle of something, and returns to it.
   useEffect(() => {
@@ -37,6 +45,7 @@ export function PaywallScreen({ navigation, route }) {
 
   return (
     <ScrollView
+      ref={scrollRef}
       bounces={false}
       style={styles.screen}
       contentContainerStyle={styles.content}

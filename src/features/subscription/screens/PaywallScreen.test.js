@@ -172,6 +172,25 @@ test('Restore activates an earlier purchase', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Restore succeeds when the response for an expired receipt is slow', async () => {
+  billing.restore.mockResolvedValue([
+    { receipt: 'expired' },
+    { receipt: 'active' },
+  ]);
+  mockApi({
+    'POST /subscription/receipts': ({ body }) =>
+      body.receipt === 'active'
+        ? TRIAL
+        : new Promise(resolve => setTimeout(resolve, 0, FREE)),
+  });
+
+  await pressButton('Restore');
+
+  expect(
+    await screen.findByText('Your subscription is restored.'),
+  ).toBeOnTheScreen();
+});
+
 test.each([
   ['no purchase', []],
   ['an expired purchase', [{ receipt: 'receipt-1' }]],

@@ -5,6 +5,7 @@ import {
 import { getServices } from '../../../services/registry';
 import { createPersistedStore } from '../../../store/createStore';
 import { useSessionStore } from '../../../store/sessionStore';
+import { isCancellation } from '../../../utils/errors';
 
 const PERIOD_ORDER = ['annual', 'monthly', 'weekly'];
 
@@ -34,7 +35,7 @@ export const useSubscriptionStore = createPersistedStore(
         removePendingReceipt(receipt);
         applySubscription(subscription);
       } catch (error) {
-        if (!error.isRetryable && error.code !== 'cancelled')
+        if (!error.isRetryable && !isCancellation(error))
           removePendingReceipt(receipt);
         throw error;
       }
@@ -68,13 +69,20 @@ export const useSubscriptionStore = createPersistedStore(
       /** @returns {Promise<boolean>} whether a subscription is now active */
       async restorePurchases() {
         const purchases = await getServices().billing.restore();
-        const uploads = await Promise.allSettled(
-          purchases.map(({ receipt }) => uploadReceipt(receipt)),
-        );
+        const errors = [];
+        // In sequence, because each response replaces the subscription.
+        for (const { receipt } of purchases) {
+          try {
+            await uploadReceipt(receipt);
+          } catch (error) {
+            // The remaining receipts belong to a member who has logged out.
+            if (isCancellation(error)) throw error;
+            errors.push(error);
+          }
+        }
         if (purchases.length > 0 && useSessionStore.getState().user?.isPremium)
           return true;
-        const failure = uploads.find(({ status }) => status === 'rejected');
-        if (failure) throw failure.reason;
+        if (errors.length > 0) throw errors[0];
         return false;
       },
 
