@@ -2,8 +2,8 @@
 
 import math
 
-from django.db.models import Expression, F, Q
-from django.db.models.functions import ASin, Cos, Least, Power, Radians, Sin, Sqrt
+from django.db.models import Expression, F, FloatField, Func, Q
+from django.db.models.functions import Cos, Radians
 
 from posy.common.geo import EARTH_RADIUS_KM
 
@@ -26,9 +26,21 @@ def build_bounding_box(lat: float, lng: float, radius_km: float) -> Q:
     return lat_range & Q(lng__range=(west, east))
 
 
+class Haversine(Func):
+    """sin²(degrees / 2). One function, because the ORM copies every node of an expression."""
+
+    template = "POWER(SIN(RADIANS(%(expressions)s) / 2), 2)"
+    output_field = FloatField()
+
+
+class HaversineDistanceKm(Func):
+    """The distance whose central angle has the given haversine."""
+
+    template = f"({2 * EARTH_RADIUS_KM} * ASIN(SQRT(LEAST(%(expressions)s, 1.0))))"
+    output_field = FloatField()
+
+
 def build_distance_km(lat: float, lng: float) -> Expression:
     """Return `geo.get_distance_km` from the given position as an SQL expression."""
-    lat_term = Power(Sin(Radians(F("lat") - lat) / 2), 2)
-    lng_term = Power(Sin(Radians(F("lng") - lng) / 2), 2)
-    haversine = lat_term + math.cos(math.radians(lat)) * Cos(Radians("lat")) * lng_term
-    return 2 * EARTH_RADIUS_KM * ASin(Sqrt(Least(haversine, 1.0)))
+    lng_scale = math.cos(math.radians(lat)) * Cos(Radians("lat"))
+    return HaversineDistanceKm(Haversine(F("lat") - lat) + lng_scale * Haversine(F("lng") - lng))

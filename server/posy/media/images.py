@@ -79,7 +79,7 @@ def _get_scaled_size(image: Image.Image, max_edge: int) -> tuple[int, int]:
 
 def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
     size = _get_scaled_size(image, max_edge)
-    return image.resize(size, Image.Resampling.HAMMING, reducing_gap=1.5)
+    return image.resize(size, Image.Resampling.HAMMING, reducing_gap=1.0)
 
 
 def _convert_to_opaque(image: Image.Image) -> Image.Image:

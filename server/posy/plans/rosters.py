@@ -1,6 +1,6 @@
 """A Plan's people as one viewer may see them.
 
-Two flat queries serve a whole page. Building the same values as correlated subqueries
+Three flat queries serve a whole page. Building the same values as correlated subqueries
 costs the ORM several times more than PostgreSQL takes to answer them.
 """
 
@@ -14,7 +14,7 @@ from uuid import UUID
 from django.db.models import Q
 
 from posy.accounts.models import User
-from posy.accounts.selectors import filter_visible_users
+from posy.accounts.selectors import get_visible_summaries
 from posy.plans.models import ACTIVE_STATUSES, MemberRole, MemberStatus, Plan, PlanMember
 
 
@@ -106,8 +106,7 @@ class Roster:
 
 def load_visible_users(rosters: Sequence[Roster], viewer: User) -> None:
     user_ids = {key for roster in rosters for key in (*roster.member_ids, *roster.requester_ids)}
-    users = User.objects.filter(id__in=user_ids).only("first_name", "public_photo_ids")
-    visible_users = {user.id: user for user in filter_visible_users(users, viewer)}
+    visible_users = get_visible_summaries(user_ids, viewer)
     for roster in rosters:
         roster.visible_users = visible_users
 

@@ -8,7 +8,7 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from posy.accounts.models import Block, User
-from posy.accounts.selectors import filter_visible_users
+from posy.accounts.selectors import filter_visible_users, get_visible_summaries
 from posy.common.errors import ApiError, NotFoundError
 from posy.common.geo_queries import build_bounding_box, build_distance_km
 from posy.discovery.models import Match, MatchState, Swipe, SwipeAction
@@ -42,9 +42,10 @@ class PlanDetail(Roster):
 
 def get_plan_for_user(*, plan_id: UUID, user: User, lock: bool = False) -> PlanAggregate:
     aggregate = PlanAggregate(_get_plan(Plan.objects.all(), plan_id, lock=lock))
-    hosts = User.objects.filter(id=aggregate.plan.host_id)
     # A block ends the membership, so a membership outlasts only a host's sanction or deletion.
-    if user.id in aggregate.initial_user_ids or filter_visible_users(hosts, user).exists():
+    if user.id in aggregate.initial_user_ids or get_visible_summaries(
+        [aggregate.plan.host_id], user
+    ):
         return aggregate
     raise NotFoundError(f"plan_id={plan_id} does not exist.")
 
