@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../services/ServicesContext';
 import { useCurrentUser } from '../../../store/sessionStore';
+import { offerNotifications } from '../../notifications/offerNotifications';
 import { PlanForm } from '../components/form/PlanForm';
 import { PlanPlaceholderScreen } from '../components/PlanPlaceholderScreen';
 import { usePlan } from '../hooks/usePlan';
@@ -15,7 +16,6 @@ import {
   getTogetherValues,
   toPlanFields,
 } from '../model/planForm';
-import { requestReminderPermission } from '../store/reminderActions';
 import { usePlansStore } from '../store/usePlansStore';
 
 /** `source` is `{copiedPlanId}`, `{directChannelId}`, or absent for a blank form. */
@@ -33,7 +33,7 @@ function NewPlanForm({ source, title, ...formProps }) {
       vibeMode: values.vibeMode,
       ...source,
     });
-    requestReminderPermission();
+    offerNotifications();
     // She may have gone back while the request was running.
     if (!navigation.isFocused()) {
       return;

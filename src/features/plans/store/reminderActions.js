@@ -2,7 +2,6 @@ import { i18n } from '../../../i18n';
 import { getServices } from '../../../services/registry';
 import { showError, showSnackbar } from '../../../store/snackbarStore';
 import { logError } from '../../../utils/logger';
-import { useNotificationsStore } from '../../notifications/store/useNotificationsStore';
 import {
   buildReminders,
   CONFIRM_ACTION_ID,
@@ -35,19 +34,6 @@ async function replaceReminders(upcomingPlans) {
 /** Makes the phone's scheduled reminders match `upcomingPlans`, in the background. */
 export function scheduleReminders(upcomingPlans) {
   lastRun = lastRun.then(() => replaceReminders(upcomingPlans)).catch(logError);
-}
-
-/** Asks once, after she joins or creates a Plan, when its purpose is plain to her. Never rejects. */
-export async function requestReminderPermission() {
-  const { refreshPermission, requestPermission } =
-    useNotificationsStore.getState();
-  try {
-    if ((await refreshPermission()) === 'undetermined') {
-      await requestPermission();
-    }
-  } catch (error) {
-    logError(error);
-  }
 }
 
 /** Handles a press on a button of the "Still coming?" notification. Never rejects. */

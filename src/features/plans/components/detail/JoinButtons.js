@@ -5,9 +5,9 @@ import { ART } from '../../../../assets/art';
 import { Button, ConfirmSheet } from '../../../../components/common';
 import { useAction } from '../../../../hooks/useAction';
 import { useServices } from '../../../../services/ServicesContext';
+import { offerNotifications } from '../../../notifications/offerNotifications';
 import { useVerificationGate } from '../../hooks/useVerificationGate';
 import { getViewerState } from '../../model/planState';
-import { requestReminderPermission } from '../../store/reminderActions';
 import { usePlansStore } from '../../store/usePlansStore';
 import { VerificationSheet } from '../VerificationSheet';
 
@@ -36,7 +36,7 @@ export function JoinButtons({ plan }) {
   async function joinPlan() {
     await sendJoin(plan.id);
     haptics.playSuccess();
-    requestReminderPermission();
+    offerNotifications();
   }
   const join = useAction(joinPlan);
 

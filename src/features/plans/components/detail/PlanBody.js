@@ -17,6 +17,7 @@ import {
   isHost,
   needsConfirmation,
 } from '../../model/planState';
+import { FollowUpButtons } from '../FollowUpButtons';
 import { AttendanceCard } from './AttendanceCard';
 import { JoinRequests } from './JoinRequests';
 import { MeetupTools } from './MeetupTools';
@@ -55,6 +56,9 @@ export function PlanBody({ plan, request, onConfirmLeave }) {
         />
       )}
       <StatusBanner plan={plan} />
+      {hasSeat(plan) && plan.state === 'past' && (
+        <FollowUpButtons planId={plan.id} />
+      )}
       {needsConfirmation(plan) && (
         <AttendanceCard plan={plan} onLeave={onConfirmLeave} />
       )}

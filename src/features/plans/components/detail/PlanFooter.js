@@ -5,7 +5,6 @@ import { Button } from '../../../../components/common';
 import { useAction } from '../../../../hooks/useAction';
 import { getViewerState, hasSeat } from '../../model/planState';
 import { usePlansStore } from '../../store/usePlansStore';
-import { FollowUpButtons } from '../FollowUpButtons';
 import { ScreenFooter } from '../ScreenFooter';
 import { JoinButtons } from './JoinButtons';
 
@@ -38,9 +37,6 @@ export function PlanFooter({ plan, onConfirmLeave }) {
             viewerState === 'waitlisted' ? onConfirmLeave : () => withdraw.run()
           }
         />
-      )}
-      {hasSeat(plan) && viewerState === 'past' && (
-        <FollowUpButtons planId={plan.id} />
       )}
       {hasSeat(plan) && (
         <Button
