@@ -1,10 +1,11 @@
 import {
+  captureRequestStates,
   captureScreen,
   expect,
   getDemoMember,
   MAIN_VARIANTS,
   navigateTo,
-  stallRequests,
+  setOffline,
   test,
 } from '../support';
 import {
@@ -29,9 +30,9 @@ async function capturePlan(page, plan, name, variants) {
   await captureScreen(page, `plans/detail-${name}`, { variants });
 }
 
-async function captureSheet(page, name) {
+async function captureSheet(page, name, variants) {
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, `plans/sheet-${name}`);
+  await captureScreen(page, `plans/sheet-${name}`, { variants });
 }
 
 test('Plan Detail for a guest', async ({ openApp }) => {
@@ -42,9 +43,14 @@ test('Plan Detail for a guest', async ({ openApp }) => {
     ['full', 'Tiny table: sourdough and gossip'],
     ['pending', 'First surf lesson together'],
     ['cancelled', 'Picnic in the Estrela garden', '/me/plans?tab=past'],
-    ['past', 'Sunday brunch club', '/me/plans?tab=past'],
+    ['past', 'Sunday brunch club', '/me/plans?tab=past', ['small', 'de']],
     ['vibe-group', 'Morning movers', '/plans?vibeMode=true'],
-    ['going', 'Pancakes and new faces', '/plans', ['dark', 'small']],
+    [
+      'going',
+      'Pancakes and new faces',
+      '/plans',
+      ['dark', 'small', 'de', 'ar'],
+    ],
   ];
   for (const [name, title, path, variants] of states) {
     await capturePlan(
@@ -54,6 +60,8 @@ test('Plan Detail for a guest', async ({ openApp }) => {
       variants,
     );
   }
+  await setOffline(page, true);
+  await captureScreen(page, 'plans/detail-offline');
   await getButton(page, 'More options').click();
   await captureSheet(page, 'guest-menu');
   await page.getByRole('button', { name: 'Leave Plan' }).click();
@@ -74,8 +82,11 @@ test('Plan Detail for the host', async ({ openApp }) => {
   );
   await getButton(page, 'Decline Adaeze').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plans/detail-host-requests', {
-    variants: ['small', 'largeText'],
+    variants: ['small', 'de', 'ar', 'largeText'],
   });
+  await getButton(page, 'Decline Adaeze').click();
+  await captureSheet(page, 'decline');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Remove Amara').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plans/detail-host-members');
   await getButton(page, 'Remove Amara').click();
@@ -112,7 +123,11 @@ test('Plan Detail in the rarer states', async ({ openApp }) => {
   });
   await movePlan(imminentPlan, 20);
   await other.api.post(`/plans/${imminentPlan.id}/confirm`);
-  await capturePlan(page, imminentPlan, 'still-coming', ['dark', 'largeText']);
+  await capturePlan(page, imminentPlan, 'still-coming', [
+    'dark',
+    'de',
+    'largeText',
+  ]);
 
   const fullPlan = await createPlan(host, {
     category: 'outdoors',
@@ -133,6 +148,14 @@ test('Plan Detail in the rarer states', async ({ openApp }) => {
   );
   await capturePlan(page, declinedPlan, 'declined');
 
+  const removedPlan = await createPlan(host, { members: [member] });
+  await host.api.delete(`/plans/${removedPlan.id}/members/${member.id}`);
+  await capturePlan(page, removedPlan, 'removed');
+
+  const startedPlan = await createPlan(host, { members: [other] });
+  await movePlan(startedPlan, -1);
+  await capturePlan(page, startedPlan, 'started');
+
   const pastPlan = await createPlan(host, { members: [member] });
   await movePlan(pastPlan, -48);
   await capturePlan(
@@ -152,7 +175,7 @@ test('Plan Detail in the rarer states', async ({ openApp }) => {
   await member.api.post('/blocks', { userId: other.id });
   await capturePlan(page, longestPlan, 'longest', ['small']);
   await getButton(page, 'Request to join').click();
-  await captureSheet(page, 'block-warning');
+  await captureSheet(page, 'block-warning', ['small', 'largeText']);
 });
 
 test('Plan Detail without a Plan', async ({ openApp }) => {
@@ -163,9 +186,12 @@ test('Plan Detail without a Plan', async ({ openApp }) => {
   await captureScreen(page, 'plans/detail-unavailable');
 
   const loadingPlan = { id: crypto.randomUUID() };
-  await stallRequests(page, `/plans/${loadingPlan.id}`);
-  await navigateTo(page, 'PlanDetail', { planId: loadingPlan.id });
-  await captureScreen(page, 'plans/detail-loading');
+  await captureRequestStates(
+    page,
+    'plans/detail',
+    `/plans/${loadingPlan.id}`,
+    () => navigateTo(page, 'PlanDetail', { planId: loadingPlan.id }),
+  );
 });
 
 test('the explanation for a member in review', async ({ openApp }) => {
