@@ -14,6 +14,7 @@ import {
   createGroup,
   fetchMessages,
   getBubble,
+  getChatRoute,
   getComposer,
   postMessage,
   postTexts,
@@ -23,10 +24,6 @@ import {
 
 function createLines(lineCount) {
   return Array.from({ length: lineCount }, (_, index) => `Line ${index + 1}`);
-}
-
-function getChatRoute(channelId) {
-  return { route: 'Chat', params: { channelId } };
 }
 
 test('acceptance 10: only the last of two votes in a poll is counted', async ({

@@ -4,6 +4,7 @@ import {
   anonymousApi,
   captureScreen,
   choosePhotos,
+  createMatch,
   createMember,
   expect,
   failRequests,
@@ -19,6 +20,7 @@ import {
   createFriends,
   createGroup,
   getBubble,
+  getChatRoute,
   getComposer,
   postMessage,
   postTexts,
@@ -28,10 +30,6 @@ import {
 
 const LONG_TEXT =
   'I finally tried the bakery you told me about and I have not stopped thinking about the cardamom buns since. We should go together next week, and then walk down to the river if the weather holds.';
-
-function getChatRoute(channelId, options) {
-  return { route: 'Chat', params: { channelId }, ...options };
-}
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
@@ -55,6 +53,9 @@ test('Chats', async ({ openApp }) => {
   const page = await openChats(openApp, await getDemoMember('Amara'));
   await expect(page.getByText('New friends')).toBeVisible();
   await captureScreen(page, 'chat/list', { variants: MAIN_VARIANTS });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await captureScreen(page, 'chat/list-narrow', { variants: ['de'] });
+  await page.setViewportSize({ width: 390, height: 844 });
   await page.getByLabel('Search').fill('sintra');
   await captureScreen(page, 'chat/list-search', { variants: ['keyboard'] });
   await page.getByLabel('Search').fill('zzz');
@@ -110,14 +111,16 @@ test('Direct Chat', async ({ openApp }) => {
   await captureScreen(
     await openDemoChat(openApp, 'Amara', 'Yuki'),
     'chat/direct-plan',
-    { variants: ['small'] },
+    { variants: ['small', 'dark', 'ar'] },
   );
 });
 
 test('Direct Chat from a new friendship to its end', async ({ openApp }) => {
   const { ana, bea, channelId } = await createFriends();
   const page = await openApp(ana, getChatRoute(channelId));
-  await captureScreen(page, 'chat/direct-empty', { variants: ['keyboard'] });
+  await captureScreen(page, 'chat/direct-empty', {
+    variants: ['keyboard', 'small', 'de'],
+  });
 
   await pressButton(page, 'Send a wave');
   const longMessage = await postTexts(bea, channelId, [LONG_TEXT]);
@@ -189,6 +192,41 @@ test('Direct Chat with media, and offline', async ({ openApp }) => {
   await captureScreen(offlinePage, 'chat/unsent', { variants: ['dark'] });
 });
 
+test('Direct Chat in two scripts', async ({ openApp }) => {
+  const noor = await createMember({ firstName: 'نور' });
+  const ana = await createMember({ firstName: 'Ana' });
+  const { channelId } = (await createMatch(ana, noor)).match;
+  const question = await postTexts(noor, channelId, [
+    'هل جرّبتِ مقهى Janis الجديد؟ سمعت أن الفطور فيه رائع، وهو قريب من النهر!',
+  ]);
+  await postMessage(ana, channelId, {
+    kind: 'text',
+    text: 'Not yet! Shall we go on Sunday (around 11)? I can book a table.',
+    replyToId: question.id,
+  });
+  await postTexts(noor, channelId, ['ممتاز، أراكِ هناك!']);
+  const page = await openApp(ana, getChatRoute(channelId));
+  await getComposer(page).fill('إلى اللقاء!');
+  await captureScreen(page, 'chat/two-scripts', { variants: ['ar'] });
+  await getComposer(page).clear();
+  await navigateTo(page, 'Tabs', { screen: 'Chats' });
+  await captureScreen(page, 'chat/list-two-scripts', { variants: ['ar'] });
+});
+
+test('Direct Chat, scrolled up while messages arrive', async ({ openApp }) => {
+  const { ana, bea, channelId } = await createFriends();
+  await postTexts(bea, channelId, [...Array(7).fill(LONG_TEXT), 'Well']);
+  const page = await openApp(ana, getChatRoute(channelId));
+  await getBubble(page, 'Bea: Well').hover();
+  await page.mouse.wheel(0, -500);
+  await expect(
+    page.getByRole('button', { name: 'Go to the latest' }),
+  ).toBeVisible();
+  await postTexts(bea, channelId, ['Are you free?', 'Sunday, maybe?']);
+  await expect(page.getByRole('button', { name: '2 unread' })).toBeVisible();
+  await captureScreen(page, 'chat/scrolled-up');
+});
+
 test('a chat whose history has not loaded', async ({ openApp }) => {
   const { ana, bea, channelId } = await createFriends();
   await postTexts(bea, channelId, ['Hello']);
@@ -236,6 +274,7 @@ test('plan polls, and a read-only group', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Playlist' }).click();
   await captureScreen(page, 'chat/playlist-empty');
   await page.getByRole('tab', { name: 'Chat' }).click();
+  await captureScreen(page, 'chat/group-new');
 
   const options = [4, 5].map(dayCount => ({
     startsAt: addDays(new Date(), dayCount),

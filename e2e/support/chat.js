@@ -78,6 +78,11 @@ export async function fetchMessages(member, channelId) {
   return results.reverse();
 }
 
+/** The options of `openApp` that open a chat. */
+export function getChatRoute(channelId, options) {
+  return { route: 'Chat', params: { channelId }, ...options };
+}
+
 export function getComposer(page) {
   return page.getByRole('textbox', { name: 'Message' });
 }

@@ -2,7 +2,6 @@ import * as auth from '../features/auth/routes';
 import * as chat from '../features/chat/routes';
 import * as discover from '../features/discover/routes';
 import * as likes from '../features/likes/routes';
-import * as notifications from '../features/notifications/routes';
 import * as onboarding from '../features/onboarding/routes';
 import * as plans from '../features/plans/routes';
 import * as profile from '../features/profile/routes';
@@ -15,7 +14,6 @@ const FEATURES = [
   chat,
   discover,
   likes,
-  notifications,
   onboarding,
   plans,
   profile,

@@ -14,6 +14,7 @@ const MIN_TEXT_WIDTH = 150;
 
 export function Banner({
   message,
+  messageLineCount,
   title,
   icon,
   tone = 'primary',
@@ -32,7 +33,9 @@ export function Banner({
       <View style={styles.content}>
         <View style={styles.texts}>
           {title && <Text variant="smallStrong">{title}</Text>}
-          <Text variant="small">{message}</Text>
+          <Text variant="small" numberOfLines={messageLineCount}>
+            {message}
+          </Text>
         </View>
         {action && (
           <Button

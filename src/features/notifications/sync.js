@@ -1,24 +1,14 @@
-import { AppState } from 'react-native';
-
 import { subscribe } from '../../services/realtime';
+import { useSessionStore } from '../../store/sessionStore';
 import { onForeground } from '../../utils/appState';
 import { logError } from '../../utils/logger';
+import { getChannel } from '../chat/store/useChannelsStore';
 import { useOpenChatStore } from '../chat/store/useOpenChatStore';
 import { answerReminder } from '../plans/store/reminderActions';
 import { buildNotification, getChatNotificationId } from './buildNotification';
 import { openNotificationTarget } from './openNotificationTarget';
 import { useNotificationsStore } from './store/useNotificationsStore';
 import { usePushTokenStore } from './store/usePushTokenStore';
-
-/** The system's prompt waits for the first notification, when its purpose is plain to her. */
-async function isPermissionGranted() {
-  const store = useNotificationsStore.getState();
-  const permission = await store.refreshPermission();
-  if (permission === 'undetermined' && AppState.currentState !== 'background') {
-    return (await store.requestPermission()) === 'granted';
-  }
-  return permission === 'granted';
-}
 
 async function showPush(push, notifications) {
   const isForOpenChat =
@@ -27,10 +17,11 @@ async function showPush(push, notifications) {
   if (isForOpenChat || !notification) {
     return;
   }
-  if (await isPermissionGranted()) {
+  const store = useNotificationsStore.getState();
+  if ((await store.refreshPermission()) === 'granted') {
     await notifications.display(notification);
   } else {
-    useNotificationsStore.getState().setMissedNotification(notification);
+    store.setMissedNotification(notification);
   }
 }
 
@@ -41,6 +32,30 @@ function clearChatNotification(channelId, notifications) {
   if (missedNotification?.data.channelId === channelId) {
     setMissedNotification(null);
   }
+}
+
+/** Clears a chat's notification once the chat is read or gone, or the message in it is deleted. */
+function subscribeToChatChanges(notifications) {
+  const clearNotification = channelId =>
+    clearChatNotification(channelId, notifications);
+  return [
+    useOpenChatStore.subscribe(
+      ({ channelId }) => channelId && clearNotification(channelId),
+    ),
+    subscribe('channel_removed', ({ channelId }) =>
+      clearNotification(channelId),
+    ),
+    subscribe('read', ({ channelId, userId }) => {
+      if (userId === useSessionStore.getState().user.id) {
+        clearNotification(channelId);
+      }
+    }),
+    subscribe('message_update', ({ message: { id, channelId, isRemoved } }) => {
+      if (isRemoved && getChannel(channelId)?.lastMessage?.id === id) {
+        clearNotification(channelId);
+      }
+    }),
+  ];
 }
 
 function handlePress({ data, actionId }) {
@@ -67,13 +82,7 @@ export function startSync({ services: { notifications, push }, stage }) {
     subscribe('connected', () =>
       usePushTokenStore.getState().registerToken().catch(logError),
     ),
-    subscribe('channel_removed', ({ channelId }) =>
-      clearChatNotification(channelId, notifications),
-    ),
-    useOpenChatStore.subscribe(
-      ({ channelId }) =>
-        channelId && clearChatNotification(channelId, notifications),
-    ),
+    ...subscribeToChatChanges(notifications),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

@@ -2,7 +2,7 @@
 export class RealtimeError extends Error {
   /**
    * @param {{ code: string, detail: string, isRetryable: boolean }} failure
-   *   `code` is a server error code, `network` or `timeout`
+   *   `code` is a server error code, or `network`
    */
   constructor({ code, detail, isRetryable }) {
     super(detail);

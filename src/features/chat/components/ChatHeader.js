@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isFuture } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,21 +10,12 @@ import {
   Touchable,
 } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
-import { formatDateTime, joinDetails } from '../../../i18n/format';
 import { useTypingLabel } from '../hooks/useTypingLabel';
 import { getChannelTitle } from '../model/channel';
+import { describeGroup } from '../model/channelText';
 import { ChannelAvatar } from './ChannelAvatar';
 
 const MAX_FONT_SCALE = 1.4;
-
-function describeGroup({ plan: { startsAt }, memberCount: count }, t) {
-  return joinDetails([
-    startsAt && formatDateTime(startsAt),
-    startsAt && isFuture(startsAt)
-      ? t('chat.header.goingCount', { count })
-      : t('chat.header.memberCount', { count }),
-  ]);
-}
 
 export function ChatHeader({ channel, onOpenMenu }) {
   const { t } = useTranslation();
@@ -33,7 +23,7 @@ export function ChatHeader({ channel, onOpenMenu }) {
   const navigation = useNavigation();
   const typingLabel = useTypingLabel(channel);
   const { peer, plan } = channel;
-  const subtitle = typingLabel ?? (plan && describeGroup(channel, t));
+  const subtitle = typingLabel ?? (plan && describeGroup(channel));
 
   function openDetails() {
     if (peer) {

@@ -42,7 +42,7 @@ export function Conversation({ channel, isReadOnly }) {
           {rows.length > 0 ? (
             <MessageList
               channel={channel}
-              rows={rows}
+              messageRows={rows}
               isReadOnly={isReadOnly}
             />
           ) : (

@@ -1,53 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Text } from '../../../components/common';
-import { sizes, spacing } from '../../../constants/theme';
-import { formatDate } from '../../../i18n/format';
+import { Button } from '../../../components/common';
+import { spacing } from '../../../constants/theme';
+import { offerNotifications } from '../../notifications/offerNotifications';
 import { sendMessage } from '../store/outboxActions';
-import { ChannelAvatar } from './ChannelAvatar';
+import { ChatIntro } from './ChatIntro';
 
 const WAVE_EMOJI = '👋';
 
 export function EmptyConversation({ channel, isReadOnly }) {
   const { t } = useTranslation();
   const { id: channelId, peer } = channel;
+
+  function sendWave() {
+    sendMessage({ channelId, kind: 'text', content: { text: WAVE_EMOJI } });
+    offerNotifications();
+  }
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <ChannelAvatar channel={channel} size={sizes.avatarXl} />
-      <Text
-        role="heading"
-        variant="heading"
-        align="center"
-        style={styles.title}
-      >
-        {peer
-          ? t('chat.history.sayHiTitle', { name: peer.firstName })
-          : t('chat.history.emptyGroupTitle')}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {peer
-          ? t('chat.history.friendsSince', {
-              date: formatDate(channel.createdAt),
-            })
-          : t('chat.history.emptyGroupMessage')}
-      </Text>
+      <ChatIntro
+        channel={channel}
+        title={
+          peer
+            ? t('chat.history.sayHiTitle', { name: peer.firstName })
+            : t('chat.history.emptyGroupTitle')
+        }
+      />
       {!isReadOnly && (
         <Button
           variant="secondary"
           size="small"
           icon="hand-wave"
           label={t('chat.history.sendWave')}
-          onPress={() =>
-            sendMessage({
-              channelId,
-              kind: 'text',
-              content: { text: WAVE_EMOJI },
-            })
-          }
+          onPress={sendWave}
           style={styles.button}
         />
       )}
@@ -58,11 +48,8 @@ export function EmptyConversation({ channel, isReadOnly }) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.md,
   },
-  title: { marginTop: spacing.sm },
-  button: { marginTop: spacing.md },
+  button: { alignSelf: 'center', marginTop: spacing.md },
 });

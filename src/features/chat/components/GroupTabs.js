@@ -21,14 +21,17 @@ function usePlaylistRequest(channelId) {
     ),
   );
   const { reload } = request;
-  useEffect(
-    () =>
+  useEffect(() => {
+    const stopFunctions = [
       subscribe(
         'playlist_update',
         event => event.channelId === channelId && reload(),
       ),
-    [channelId, reload],
-  );
+      subscribe('connected', reload),
+      subscribe('user_unavailable', reload),
+    ];
+    return () => stopFunctions.forEach(stop => stop());
+  }, [channelId, reload]);
   return request;
 }
 

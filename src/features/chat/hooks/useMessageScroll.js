@@ -5,11 +5,14 @@ import { loadOlderMessages } from '../store/historyActions';
 import { getHistory } from '../store/useHistoryStore';
 
 const NEAR_BOTTOM_DISTANCE = 160;
+const END_TOLERANCE = 2;
 const HIGHLIGHT_DURATION_MS = 1500;
 
 /** The scroll behaviour of a chat: follow its end, and jump to a quoted message. */
 export function useMessageScroll(channelId, rows) {
   const listRef = useRef(null);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
+  const isFollowingEndRef = useRef(true);
   const [isNearBottom, setIsNearBottom] = useState(true);
   const [highlightedId, setHighlightedId] = useState(null);
 
@@ -24,6 +27,28 @@ export function useMessageScroll(channelId, rows) {
     const distance =
       contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsNearBottom(distance < NEAR_BOTTOM_DISTANCE);
+
+    // The list also moves the offset by itself when rows resize, which is not her scrolling up.
+    const { offset, contentHeight } = lastScrollRef.current;
+    if (distance <= END_TOLERANCE) {
+      isFollowingEndRef.current = true;
+    } else if (
+      contentOffset.y < offset &&
+      contentSize.height === contentHeight
+    ) {
+      isFollowingEndRef.current = false;
+    }
+    lastScrollRef.current = {
+      offset: contentOffset.y,
+      contentHeight: contentSize.height,
+    };
+  }
+
+  // A row grows without new data when its Plan card loads or the font changes.
+  function handleContentSizeChange() {
+    if (isFollowingEndRef.current && isNearBottom && highlightedId === null) {
+      scrollToBottom();
+    }
   }
 
   // The keyboard and a growing composer shorten the list without changing its data.
@@ -56,7 +81,7 @@ export function useMessageScroll(channelId, rows) {
   );
 
   const highlightedIndex = rows.findIndex(
-    row => row.message.id === highlightedId,
+    row => row.message?.id === highlightedId,
   );
   useEffect(() => {
     if (highlightedIndex === -1) {
@@ -80,6 +105,7 @@ export function useMessageScroll(channelId, rows) {
     highlightedId,
     handleScroll,
     handleLayout,
+    handleContentSizeChange,
     scrollToBottom,
     scrollToQuote,
   };

@@ -8,7 +8,7 @@ import { showError } from '../../../store/snackbarStore';
 import { logError } from '../../../utils/logger';
 import { convertLevelToAmplitude, resampleWaveform } from '../model/waveform';
 
-const MAX_DURATION_MS = rules.limits.voiceSeconds * 1000;
+export const MAX_DURATION_MS = rules.limits.voiceSeconds * 1000;
 const EMPTY_RECORDING = { durationMs: 0, amplitudes: [], isStopped: false };
 
 /**

@@ -53,6 +53,11 @@ function getPendingMessage(entry, userId) {
   return pendingMessagesByEntry.get(entry);
 }
 
+/** Whether the message was interrupted or refused, and so shows the retry icon. */
+export function isUnsent({ outboxEntry }) {
+  return Boolean(outboxEntry) && outboxEntry.status !== 'sending';
+}
+
 function isSameCluster(earlier, later) {
   return (
     earlier !== undefined &&

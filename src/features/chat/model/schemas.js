@@ -41,11 +41,13 @@ function createOptionsSchema(fieldName, fieldSchema, getComparisonKey) {
     .max(limits.maxPollOptionCount)
     .test('is-distinct', (options, { createError, path }) => {
       const keys = options.map(option => getComparisonKey(option[fieldName]));
-      const index = keys.findIndex((key, i) => key && keys.indexOf(key) < i);
+      const duplicateIndex = keys.findIndex(
+        (key, index) => key && keys.indexOf(key) < index,
+      );
       return (
-        index === -1 ||
+        duplicateIndex === -1 ||
         createError({
-          path: `${path}[${index}].${fieldName}`,
+          path: `${path}[${duplicateIndex}].${fieldName}`,
           message: 'chat.poll.duplicateOption',
         })
       );

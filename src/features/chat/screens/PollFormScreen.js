@@ -34,6 +34,7 @@ export function PollFormScreen() {
     handleSubmit,
     getValues,
     setValue,
+    setFocus,
     clearErrors,
     formState: { isDirty, isSubmitSuccessful },
   } = useForm({
@@ -108,7 +109,7 @@ export function PollFormScreen() {
         label={t('chat.poll.question')}
         placeholder={t('chat.poll.questionPlaceholder')}
       />
-      <PollOptionFields control={control} topic={topic} />
+      <PollOptionFields control={control} topic={topic} setFocus={setFocus} />
       <RemovableField
         removeLabel={t('chat.poll.removeClosingTime')}
         onRemove={

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { verifyConnection } from '../../../services/realtime';
 import { apiFailure, mockApi } from '../../../testing';
 import {
+  dropSocket,
   emitFrame,
   getSentEvents,
   refuseEvent,
@@ -107,6 +109,15 @@ test('the ice-breaker button asks the server for a prompt', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a second tap on Ice-breaker waits for the first prompt', async () => {
+  const { user } = await renderGroup();
+  const button = screen.getByRole('button', { name: 'Ice-breaker' });
+
+  await user.press(button);
+
+  expect(button).toBeDisabled();
+});
+
 test('a spot needs only a name', async () => {
   const { user } = await renderGroup();
   await user.press(screen.getByRole('button', { name: 'Spot' }));
@@ -130,6 +141,19 @@ test('a read-only chat has no composer', async () => {
 
   expect(await screen.findByText(/its chat is read-only/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('she can delete her own message in a read-only chat', async () => {
+  const { user } = await renderGroup({
+    messages: [buildMessage(1, { sender: ME })],
+    channel: { readOnlyAt: PAST },
+  });
+
+  await user.press(await screen.findByRole('button', { name: /^You: Text 1/ }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Delete' }),
+  ).toBeOnTheScreen();
 });
 
 test('a member in the list opens her profile', async () => {
@@ -194,6 +218,33 @@ describe('the playlist', () => {
 
     expect(await screen.findByText(/The playlist is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Link')).toHaveDisplayValue(SONG.url);
+  });
+
+  test('catches up on a song that was added while the socket was down', async () => {
+    await renderGroup();
+    await dropSocket();
+    mockApi({ 'GET /channels/:id/playlist': { results: [SONG] } });
+
+    await act(async () => verifyConnection());
+    await emitFrame({ type: 'ready' });
+
+    expect(
+      await screen.findByRole('tab', { name: 'Playlist · 1' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('drops the song of a member whom she blocks', async () => {
+    await renderGroup({
+      routes: { 'GET /channels/:id/playlist': { results: [SONG] } },
+    });
+    await screen.findByRole('tab', { name: 'Playlist · 1' });
+    mockApi({ 'GET /channels/:id/playlist': { results: [] } });
+
+    await emitFrame({ type: 'user_unavailable', userId: INES.id });
+
+    expect(
+      await screen.findByRole('tab', { name: 'Playlist' }),
+    ).toBeOnTheScreen();
   });
 
   test("counts another member's song live", async () => {

@@ -137,6 +137,16 @@ test('discarding a voice note deletes its file', async () => {
   expect(getServices().files.remove).toHaveBeenCalledWith(FILE);
 });
 
+test('a confirmed photo deletes its local copy', async () => {
+  await startChatSession({ routes: { 'POST /media': { id: 'media-1' } } });
+  sendMessage({ channelId: CHANNEL_ID, kind: 'photo', file: FILE });
+  await waitFor(() => expect(getSentEvents('message')).toHaveLength(1));
+
+  await acknowledgeMessage(1);
+
+  expect(getServices().files.remove).toHaveBeenCalledWith(FILE);
+});
+
 test('an ended chat takes its unsent messages with it', async () => {
   await startChatSession({
     routes: { 'GET /channels/:id': apiFailure(404, 'not_found') },

@@ -1,6 +1,5 @@
-import { getServices } from '../../../services/registry';
 import { createPersistedStore } from '../../../store/createStore';
-import { logError } from '../../../utils/logger';
+import { removeReleasedFiles } from '../../../store/removeReleasedFiles';
 
 /**
  * @typedef {object} OutboxEntry
@@ -37,10 +36,8 @@ export const useOutboxStore = createPersistedStore(
     },
 
     removeEntries(predicate) {
-      const removedEntries = get().entries.filter(predicate);
-      if (removedEntries.length > 0) {
+      if (get().entries.some(predicate)) {
         set({ entries: get().entries.filter(entry => !predicate(entry)) });
-        removedEntries.forEach(deleteRecording);
       }
     },
   }),
@@ -52,13 +49,6 @@ export const useOutboxStore = createPersistedStore(
   },
 );
 
-async function deleteRecording({ kind, file }) {
-  if (kind !== 'voice') {
-    return;
-  }
-  try {
-    await getServices().files.remove(file);
-  } catch (error) {
-    logError(error);
-  }
-}
+removeReleasedFiles(useOutboxStore, ({ entries }) =>
+  entries.map(entry => entry.file).filter(Boolean),
+);

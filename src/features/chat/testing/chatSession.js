@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeWebSocket } from '../../../services/realtime/testing/FakeWebSocket';
 import { getServices } from '../../../services/registry';
@@ -12,6 +12,7 @@ import {
   buildMessage,
   buildPage,
   CHANNEL_ID,
+  INES,
   ME,
 } from './factories';
 
@@ -36,6 +37,21 @@ export function acknowledgeMessage(sequence) {
   const { clientId, text } = getSentEvents('message').at(-1);
   const message = buildMessage(sequence, { clientId, text, sender: ME });
   return emitFrame({ type: 'ack', clientId, message });
+}
+
+/** Plays the event of a deletion, as the change after `message`. */
+export function removeMessage({ sequence, revision, kind }) {
+  const message = buildMessage(sequence, {
+    kind,
+    text: '',
+    revision: revision + 1,
+    isRemoved: true,
+  });
+  return emitFrame({ type: 'message_update', message });
+}
+
+export async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
 }
 
 export function refuseEvent(type, code, { isRetryable = false } = {}) {
@@ -71,6 +87,7 @@ export async function startChatSession({
       buildChanges([], query.afterRevision),
     'GET /channels/:id/members': { results: [] },
     'GET /channels/:id/playlist': { results: [] },
+    'GET /users/:id': { ...INES, sharedInterests: [] },
     ...routes,
   });
   signInAs();

@@ -6,6 +6,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { openNotificationTarget } from '../openNotificationTarget';
 import { useNotificationsStore } from '../store/useNotificationsStore';
 
+const MESSAGE_LINE_COUNT = 2;
+
 /** Without the permission: the latest notification, or else the way to turn them on. */
 export function NotificationBanner({ style }) {
   const { t } = useTranslation();
@@ -37,6 +39,7 @@ export function NotificationBanner({ style }) {
         icon="bell-ring-outline"
         title={title}
         message={body}
+        messageLineCount={MESSAGE_LINE_COUNT}
         action={data.channelId || data.planId ? viewAction : undefined}
         onDismiss={() => setMissedNotification(null)}
         style={style}

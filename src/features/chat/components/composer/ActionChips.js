@@ -6,6 +6,7 @@ import { Chip } from '../../../../components/common';
 import { createStyles, spacing } from '../../../../constants/theme';
 import { useSheet } from '../../hooks/useSheet';
 import { sendMessage } from '../../store/outboxActions';
+import { useOutboxStore } from '../../store/useOutboxStore';
 import { SpotSheet } from '../sheets/SpotSheet';
 
 /** What she can start in this chat besides a message. */
@@ -14,6 +15,11 @@ export function ActionChips({ channelId, isGroup }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const spotSheet = useSheet();
+  const hasPendingIceBreaker = useOutboxStore(({ entries }) =>
+    entries.some(
+      entry => entry.channelId === channelId && entry.kind === 'ice_breaker',
+    ),
+  );
 
   const groupChips = [
     {
@@ -29,6 +35,7 @@ export function ActionChips({ channelId, isGroup }) {
     {
       label: t('chat.preview.ice_breaker'),
       icon: 'creation',
+      disabled: hasPendingIceBreaker,
       onPress: () => sendMessage({ channelId, kind: 'ice_breaker' }),
     },
   ];

@@ -10,6 +10,7 @@ import { formatNumber } from '../../../../i18n/format';
 import { useServices } from '../../../../services/ServicesContext';
 import { showError } from '../../../../store/snackbarStore';
 import { countGraphemes } from '../../../../utils/graphemes';
+import { offerNotifications } from '../../../notifications/offerNotifications';
 import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { sendMessage } from '../../store/outboxActions';
 import { selectDraft, useDraftsStore } from '../../store/useDraftsStore';
@@ -60,6 +61,7 @@ export const Composer = memo(function Composer({ channelId, isGroup }) {
   function sendText() {
     sendWithReply({ kind: 'text', content: { text: text.trim() } });
     useDraftsStore.getState().removeDraft(channelId);
+    offerNotifications();
   }
 
   const voiceNote = useAction(
@@ -81,6 +83,7 @@ export const Composer = memo(function Composer({ channelId, isGroup }) {
             onPress: system.openSettings,
           }}
           onDismiss={recorder.dismissDenial}
+          style={styles.hint}
         />
       )}
       {replyTo ? (
@@ -140,5 +143,6 @@ const useStyles = createStyles(() => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  hint: { marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 }));

@@ -9,6 +9,7 @@ import {
   spacing,
   useTheme,
 } from '../../../../constants/theme';
+import { hasOppositeDirection } from '../../../../i18n/bidi';
 
 const MAX_HEIGHT = 136;
 
@@ -16,7 +17,8 @@ const MAX_HEIGHT = 136;
 export function MessageInput({ ref, value, onChangeText, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isRtl } = useTheme();
+  const isRtlText = hasOppositeDirection(value, isRtl) ? !isRtl : isRtl;
   return (
     <View style={styles.field}>
       <View style={styles.textArea}>
@@ -36,7 +38,7 @@ export function MessageInput({ ref, value, onChangeText, children }) {
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
-          style={[styles.text, styles.input]}
+          style={[styles.text, styles.input, isRtlText && styles.rtlInput]}
         />
       </View>
       {children}
@@ -44,7 +46,7 @@ export function MessageInput({ ref, value, onChangeText, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, isRtl, typography }) => ({
+const useStyles = createStyles(({ colors, typography }) => ({
   field: {
     flex: 1,
     flexDirection: 'row',
@@ -71,8 +73,9 @@ const useStyles = createStyles(({ colors, isRtl, typography }) => ({
     width: '100%',
     height: '100%',
     color: colors.text,
-    textAlign: isRtl ? 'right' : 'left',
+    textAlign: 'left',
     textAlignVertical: 'top',
     outlineWidth: 0,
   },
+  rtlInput: { textAlign: 'right' },
 }));

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '../../../../components/common';
-import rules from '../../../../constants/rules.json';
 import {
   createStyles,
   radius,
@@ -10,11 +9,11 @@ import {
   spacing,
 } from '../../../../constants/theme';
 import { formatDuration } from '../../../../i18n/format';
+import { MAX_DURATION_MS } from '../../hooks/useVoiceRecorder';
 import { resampleWaveform } from '../../model/waveform';
 import { Waveform } from '../Waveform';
 
 const BAR_COUNT = 24;
-const MAX_DURATION_MS = rules.limits.voiceSeconds * 1000;
 const WARNING_DURATION_MS = MAX_DURATION_MS - 10_000;
 
 function getVisibleAmplitudes({ amplitudes, isStopped }) {

@@ -7,11 +7,8 @@ import { i18n } from '../../../../i18n';
 import { isRealtimeConnected } from '../../../../services/realtime';
 import { showSnackbar } from '../../../../store/snackbarStore';
 import { getErrorMessage } from '../../../../utils/errors';
+import { isUnsent } from '../../model/messageRows';
 import { retryEntry } from '../../store/outboxActions';
-
-export function isUnsent({ outboxEntry }) {
-  return Boolean(outboxEntry) && outboxEntry.status !== 'sending';
-}
 
 export function retryMessage({ outboxEntry }) {
   if (!isRealtimeConnected()) {

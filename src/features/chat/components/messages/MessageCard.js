@@ -32,9 +32,7 @@ export function MessageCard({
             {heading}
           </Text>
         </View>
-        <Text variant="bodyStrong" style={styles.title}>
-          {title}
-        </Text>
+        <Text variant="bodyStrong">{title}</Text>
       </MessagePressable>
       {children}
     </MessagePressable>
@@ -58,6 +56,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.xxs,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { writingDirection: 'auto' },
   headingText: { flexShrink: 1 },
 }));

@@ -1,35 +1,41 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../../components/common';
-import { createStyles, radius, spacing } from '../../../../constants/theme';
+import { spacing } from '../../../../constants/theme';
 import { useAction } from '../../../../hooks/useAction';
 import { useServices } from '../../../../services/ServicesContext';
 import { useMessageScroll } from '../../hooks/useMessageScroll';
 import { useSheet } from '../../hooks/useSheet';
+import { getChannelTitle } from '../../model/channel';
 import { createQuote } from '../../model/messageText';
 import { loadOlderMessages } from '../../store/historyActions';
 import { useDraftsStore } from '../../store/useDraftsStore';
 import { useHistory } from '../../store/useHistoryStore';
+import { ChatIntro } from '../ChatIntro';
 import { PhotoViewer } from '../PhotoViewer';
 import { MessageMenu } from '../sheets/MessageMenu';
-import { HistoryStart } from './HistoryStart';
 import { MessageActionsContext } from './MessageActionsContext';
 import { MessageRow } from './MessageRow';
+import { OlderMessagesLoader } from './OlderMessagesLoader';
+import { ScrollToLatestButton } from './ScrollToLatestButton';
 
 const SCROLL_ANCHOR = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
 };
 
-export function MessageList({ channel, rows, isReadOnly }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+// A row, because FlashList keeps its header at the top while a short chat sits at the bottom.
+const INTRO_ROW = { key: 'intro' };
+
+export function MessageList({ channel, messageRows, isReadOnly }) {
   const { haptics } = useServices();
   const channelId = channel.id;
   const hasOlder = useHistory(channelId).olderCursor !== null;
+  const rows = useMemo(
+    () => (hasOlder ? messageRows : [INTRO_ROW, ...messageRows]),
+    [hasOlder, messageRows],
+  );
   const olderRequest = useAction(() => loadOlderMessages(channelId), {
     onError: null,
   });
@@ -39,6 +45,7 @@ export function MessageList({ channel, rows, isReadOnly }) {
     highlightedId,
     handleScroll,
     handleLayout,
+    handleContentSizeChange,
     scrollToBottom,
     scrollToQuote,
   } = useMessageScroll(channelId, rows);
@@ -63,6 +70,9 @@ export function MessageList({ channel, rows, isReadOnly }) {
   );
 
   function renderRow({ item: { key, ...row } }) {
+    if (key === INTRO_ROW.key) {
+      return <ChatIntro channel={channel} title={getChannelTitle(channel)} />;
+    }
     return (
       <MessageRow
         {...row}
@@ -81,29 +91,23 @@ export function MessageList({ channel, rows, isReadOnly }) {
           data={rows}
           renderItem={renderRow}
           keyExtractor={row => row.key}
-          getItemType={row => row.message.kind}
+          getItemType={row => row.message?.kind ?? row.key}
           maintainVisibleContentPosition={SCROLL_ANCHOR}
           onStartReached={() => hasOlder && olderRequest.run()}
           onStartReachedThreshold={1}
           onScroll={handleScroll}
+          onContentSizeChange={handleContentSizeChange}
           ListHeaderComponent={
-            <HistoryStart
-              channel={channel}
-              hasOlder={hasOlder}
-              olderRequest={olderRequest}
-            />
+            <OlderMessagesLoader hasOlder={hasOlder} request={olderRequest} />
           }
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
         {!isNearBottom && (
-          <IconButton
-            variant="surface"
-            icon="chevron-down"
-            label={t('chat.history.scrollToLatest')}
+          <ScrollToLatestButton
+            messageRows={messageRows}
             onPress={() => scrollToBottom()}
-            style={styles.scrollButton}
           />
         )}
       </View>
@@ -127,14 +131,7 @@ export function MessageList({ channel, rows, isReadOnly }) {
   );
 }
 
-const useStyles = createStyles(({ shadows }) => ({
+const styles = StyleSheet.create({
   frame: { flex: 1 },
   content: { paddingBottom: spacing.ms },
-  scrollButton: {
-    ...shadows.raised,
-    position: 'absolute',
-    bottom: spacing.ms,
-    end: spacing.md,
-    borderRadius: radius.full,
-  },
-}));
+});

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { createStyles } from '../../../../constants/theme';
-import { isUnsent, retryMessage } from './DeliveryStatus';
+import { isUnsent } from '../../model/messageRows';
+import { retryMessage } from './DeliveryStatus';
 import { useMessageActions } from './MessageActionsContext';
 
 const PRESSED_OPACITY = 0.8;

@@ -6,7 +6,7 @@ import { formatSystemMessage } from '../../model/messageText';
 import { useOptimisticMessage } from '../../store/editActions';
 import { useMessageActions } from './MessageActionsContext';
 import { MessageLayout } from './MessageLayout';
-import { DaySeparator, Notice, UnreadSeparator } from './Separators';
+import { DaySeparator, SystemNotice, UnreadSeparator } from './Separators';
 import { SwipeToReply } from './SwipeToReply';
 
 /** Every prop but `message` is a primitive, so that only the rows that changed re-render. */
@@ -28,7 +28,7 @@ export const MessageRow = memo(function MessageRow({
       {isFirstOfDay && <DaySeparator date={message.createdAt} />}
       {isFirstUnread && <UnreadSeparator />}
       {message.system ? (
-        <Notice>{formatSystemMessage(message.system)}</Notice>
+        <SystemNotice>{formatSystemMessage(message.system)}</SystemNotice>
       ) : (
         <SwipeToReply enabled={canReply} onReply={() => startReply(message)}>
           <MessageLayout message={message} {...layoutProps} />

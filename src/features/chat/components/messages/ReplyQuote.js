@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
 } from '../../../../constants/theme';
+import { useCurrentUser } from '../../../../store/sessionStore';
 import { summarizeQuote } from '../../model/messageText';
 import { Quote } from '../Quote';
 import { useMessageActions } from './MessageActionsContext';
@@ -15,6 +16,7 @@ export function ReplyQuote({ quote }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { scrollToQuote } = useMessageActions();
+  const user = useCurrentUser();
   const name = quote.senderName ?? t('common.deletedMember');
   return (
     <Touchable
@@ -25,7 +27,10 @@ export function ReplyQuote({ quote }) {
       onPress={() => scrollToQuote(quote)}
       style={styles.quote}
     >
-      <Quote quote={quote} heading={name} />
+      <Quote
+        quote={quote}
+        heading={quote.senderId === user.id ? t('common.you') : name}
+      />
     </Touchable>
   );
 }

@@ -34,8 +34,7 @@ export function UnreadSeparator() {
   );
 }
 
-/** A centred line that nobody sent: a system message, or the start of the chat. */
-export function Notice({ children }) {
+export function SystemNotice({ children }) {
   const styles = useStyles();
   return (
     <Text

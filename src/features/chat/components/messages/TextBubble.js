@@ -1,7 +1,13 @@
 import { Fragment } from 'react';
 
 import { Text } from '../../../../components/common';
-import { createStyles, sizes, spacing } from '../../../../constants/theme';
+import {
+  createStyles,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../../../constants/theme';
+import { hasOppositeDirection } from '../../../../i18n/bidi';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { isEmojiOnly } from '../../model/emoji';
 import { splitLinks } from '../../model/links';
@@ -13,6 +19,7 @@ import {
 
 export function TextBubble({ message, label, isOwn, bubbleStyle }) {
   const styles = useStyles();
+  const { isRtl } = useTheme();
   const openUrl = useOpenUrl();
   const { openMenu } = useMessageActions();
   const menuProps = useMenuAccessibilityProps(message);
@@ -34,7 +41,12 @@ export function TextBubble({ message, label, isOwn, bubbleStyle }) {
       label={hasLink ? null : label}
       style={[bubbleStyle, styles.bubble]}
     >
-      <Text color={color} style={styles.text} {...(hasLink && menuProps)}>
+      <Text
+        color={color}
+        align={hasOppositeDirection(message.text, isRtl) ? 'end' : 'start'}
+        style={styles.text}
+        {...(hasLink && menuProps)}
+      >
         {runs.map(({ text, url }, index) =>
           url ? (
             <Text
@@ -70,7 +82,7 @@ const useStyles = createStyles(({ fonts }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // A message can be in any language, whatever the app's is.
+  // Each paragraph of a message takes the direction of its own script.
   text: { writingDirection: 'auto' },
   link: { ...fonts.semiBold, textDecorationLine: 'underline' },
 }));

@@ -10,7 +10,7 @@ const { minPollOptionCount, maxPollOptionCount } = rules.limits;
 
 export const EMPTY_OPTION = { text: '', startsAt: null };
 
-export function PollOptionFields({ control, topic }) {
+export function PollOptionFields({ control, topic, setFocus }) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({
     control,
@@ -21,6 +21,7 @@ export function PollOptionFields({ control, topic }) {
     <>
       {fields.map((field, index) => {
         const number = index + 1;
+        const isLast = number === fields.length;
         const label = t('chat.poll.option', { number });
         return (
           <RemovableField
@@ -44,6 +45,13 @@ export function PollOptionFields({ control, topic }) {
                 control={control}
                 name={`options.${index}.text`}
                 label={label}
+                returnKeyType={isLast ? 'done' : 'next'}
+                submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+                onSubmitEditing={
+                  isLast
+                    ? undefined
+                    : () => setFocus(`options.${index + 1}.text`)
+                }
               />
             )}
           </RemovableField>

@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../../../store/sessionStore';
 import { showError, showSnackbar } from '../../../../store/snackbarStore';
 import { SafetySheet } from '../../../safety/components/SafetySheet';
 import { useSheet } from '../../hooks/useSheet';
+import { isUnsent } from '../../model/messageRows';
 import {
   getPlainText,
   getSenderName,
@@ -15,7 +16,7 @@ import {
 import { getOwnReaction } from '../../model/reactions';
 import { deleteMessage, setReaction } from '../../store/editActions';
 import { discardEntry } from '../../store/outboxActions';
-import { isUnsent, retryMessage } from '../messages/DeliveryStatus';
+import { retryMessage } from '../messages/DeliveryStatus';
 import { Quote } from '../Quote';
 import { ReactionPicker } from './ReactionPicker';
 
@@ -64,7 +65,7 @@ export function MessageMenu({
       onPress: copyText,
     },
     isOwn &&
-      (canRespond || canDiscard) && {
+      (!message.outboxEntry || canDiscard) && {
         label: t('common.delete'),
         icon: 'trash-can-outline',
         destructive: true,
