@@ -1,10 +1,9 @@
 import { createMatch, createMember, expect, restartApp, test } from './support';
+import { getButton } from './support/accounts';
 import { openConsole, sanctionMember } from './support/console';
 import { getCard } from './support/discover';
 import { createSharedPlan } from './support/safety';
 
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 const openTab = (page, name) =>
   page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 const getVisibleText = (page, text) =>
@@ -33,9 +32,9 @@ test('acceptance 9: after a block, neither sees the other in Discover, Chats or 
     params: { channelId: match.channelId },
   });
 
-  await clickButton(anaPage, 'Chat options');
-  await clickButton(anaPage, 'Block Bea');
-  await clickButton(anaPage, 'Block');
+  await getButton(anaPage, 'Chat options').click();
+  await getButton(anaPage, 'Block Bea').click();
+  await getButton(anaPage, 'Block').click();
 
   await expect(anaPage.getByText('Bea is blocked.')).toBeVisible();
   await expect(getVisibleText(beaPage, /\bAna\b/)).toHaveCount(0);
@@ -75,12 +74,12 @@ test("a member who reports and blocks can leave a third member's Plan that they 
     params: { userId: target.id },
   });
 
-  await clickButton(page, 'More options');
-  await clickButton(page, 'Report Carla');
-  await clickButton(page, 'Harassment');
-  await clickButton(page, 'Send report');
-  await clickButton(page, 'Block Carla too');
-  await clickButton(page, 'Leave Sunday picnic');
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Report Carla').click();
+  await getButton(page, 'Harassment').click();
+  await getButton(page, 'Send report').click();
+  await getButton(page, 'Block Carla too').click();
+  await getButton(page, 'Leave Sunday picnic').click();
 
   await expect(page.getByText('You left')).toBeVisible();
   expect(await member.api.get(`/plans/${plan.id}`)).toMatchObject({
@@ -98,7 +97,7 @@ test('a warning reaches the open app and is acknowledged once', async ({
 
   await sanctionMember(consolePage, member, 'Warn');
   await consolePage.close();
-  await clickButton(page, 'I understand');
+  await getButton(page, 'I understand').click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await member.api.get('/me')).toMatchObject({ warning: null });

@@ -6,10 +6,8 @@ import {
   restartApp,
   test,
 } from './support';
+import { getButton } from './support/accounts';
 import { createNeighbours, setUsedQuota } from './support/discover';
-
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 test('acceptance 12: Spanish shows Spanish menus and correct plurals', async ({
   openApp,
@@ -57,7 +55,7 @@ test('a test notification arrives on the phone', async ({ openApp }) => {
 
   // The push travels over the socket, which may still be connecting.
   await expect(async () => {
-    await clickButton(page, 'Send a test notification');
+    await getButton(page, 'Send a test notification').click();
     expect(
       (await getDeviceState(page)).displayedNotifications,
     ).not.toHaveLength(0);
@@ -68,7 +66,7 @@ test('a member exports her data', async ({ openApp }) => {
   const member = await createMember({ lat: 72, lng: 50 });
   const page = await openApp(member, { route: 'Settings' });
 
-  await clickButton(page, 'Export my data');
+  await getButton(page, 'Export my data').click();
 
   await expect
     .poll(async () => (await getDeviceState(page)).shares)
@@ -92,7 +90,7 @@ test('logging out revokes the token and leaves no data on the phone', async ({
   await expect.poll(readStorage).toContain('Beatrix');
   await navigateTo(page, 'Settings');
 
-  await clickButton(page, 'Log out');
+  await getButton(page, 'Log out').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Log out' })
@@ -118,9 +116,9 @@ test('deleting the account signs her out and removes her profile', async ({
   ]);
   const page = await openApp(member, { route: 'Settings' });
 
-  await clickButton(page, 'Delete account');
-  await clickButton(page, 'Delete my account');
-  await clickButton(page, 'Delete forever');
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete forever').click();
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect(

@@ -11,14 +11,12 @@ import {
   stallRequests,
   test,
 } from '../support';
+import { getButton } from '../support/accounts';
 import { openConsole, sanctionMember } from '../support/console';
 import { createSharedPlan } from '../support/safety';
 
 // Far from the demo members, whose screenshots these members must not enter.
 const LOCATION = { lat: 64.15, lng: -21.94 };
-
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 test('report and block', async ({ openApp }) => {
   const member = await createMember(LOCATION);
@@ -36,32 +34,32 @@ test('report and block', async ({ openApp }) => {
     params: { userId: target.id },
   });
 
-  await clickButton(page, 'More options');
+  await getButton(page, 'More options').click();
   await captureScreen(page, 'safety/menu');
-  await clickButton(page, 'Block Carla');
+  await getButton(page, 'Block Carla').click();
   await captureScreen(page, 'safety/block', { variants: MAIN_VARIANTS });
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await clickButton(page, 'More options');
-  await clickButton(page, 'Report Carla');
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Report Carla').click();
   await captureScreen(page, 'safety/report-reason', {
     variants: MAIN_VARIANTS,
   });
-  await clickButton(page, 'Safety concern');
+  await getButton(page, 'Safety concern').click();
   await page.getByRole('textbox').fill('She keeps asking for my home address.');
   await captureScreen(page, 'safety/report-note', { variants: ['keyboard'] });
 
   const restoreRequests = await failRequests(page, '/reports');
-  await clickButton(page, 'Send report');
+  await getButton(page, 'Send report').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'safety/report-error');
   await restoreRequests();
 
-  await clickButton(page, 'Send report');
+  await getButton(page, 'Send report').click();
   await expect(page.getByText('Thank you for telling us')).toBeVisible();
   await captureScreen(page, 'safety/report-sent');
-  await clickButton(page, 'Block Carla too');
+  await getButton(page, 'Block Carla too').click();
   await expect(page.getByText('still share a Plan')).toBeVisible();
   await captureScreen(page, 'safety/shared-plan');
 });
@@ -72,7 +70,7 @@ test('blocked members', async ({ openApp }) => {
   const resumeRequests = await stallRequests(page, '/blocks');
   await navigateTo(page, 'BlockedMembers');
   await captureScreen(page, 'safety/blocked-loading');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await resumeRequests();
 
   await setOffline(page, true);
@@ -85,7 +83,7 @@ test('blocked members', async ({ openApp }) => {
   await setOffline(page, false);
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   await captureScreen(page, 'safety/blocked-empty');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   const names = ['Carla', 'Maria Aparecida da Conceição Albuquerque'];
   for (const [index, firstName] of names.entries()) {
@@ -101,7 +99,7 @@ test('blocked members', async ({ openApp }) => {
   await captureScreen(page, 'safety/blocked', {
     variants: MAIN_VARIANTS,
   });
-  await clickButton(page, 'Unblock Carla');
+  await getButton(page, 'Unblock Carla').click();
   await captureScreen(page, 'safety/unblock');
 });
 
@@ -110,7 +108,7 @@ test('past matches', async ({ openApp }) => {
   const page = await openApp(member, { route: 'FormerMatches' });
   await expect(page.getByText('No past matches')).toBeVisible();
   await captureScreen(page, 'safety/past-matches-empty');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   const friend = await createMember({ ...LOCATION, firstName: 'Carla' });
   await createMatch(member, friend);
@@ -150,7 +148,7 @@ test('suspension', async ({ browser, openApp }) => {
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen(page, 'safety/suspended', { variants: MAIN_VARIANTS });
 
-  await clickButton(page, 'Send appeal');
+  await getButton(page, 'Send appeal').click();
   await captureScreen(page, 'safety/appeal-invalid', {
     variants: ['keyboard'],
   });
@@ -158,7 +156,7 @@ test('suspension', async ({ browser, openApp }) => {
   await page
     .getByRole('textbox')
     .fill('It was a joke between friends, and I am sorry.');
-  await clickButton(page, 'Send appeal');
+  await getButton(page, 'Send appeal').click();
   await expect(page.getByText("We're reviewing your appeal")).toBeVisible();
   await captureScreen(page, 'safety/appeal-open');
 });
@@ -170,6 +168,6 @@ test('ban', async ({ openApp }) => {
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen(page, 'safety/banned');
 
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await captureScreen(page, 'safety/banned-settings');
 });

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '../components/AppProviders';
 import { SnackbarHost } from '../components/SnackbarHost';
@@ -67,9 +67,17 @@ export async function renderScreen(
     </AppProviders>,
   );
 
+  const user = userEvent.setup();
+  async function pressButtons(...names) {
+    for (const name of names) {
+      await user.press(await screen.findByRole('button', { name }));
+    }
+  }
+
   return {
     services,
-    user: userEvent.setup(),
+    user,
+    pressButtons,
     getCurrentRoute: () => navigationRef.getCurrentRoute(),
   };
 }

@@ -20,9 +20,7 @@ async function renderStep(missingValues, services) {
     member: { ...COMPLETE_PROFILE, ...missingValues },
     services,
   });
-  const pressButton = async name =>
-    rendered.user.press(await screen.findByRole('button', { name }));
-  return { ...rendered, api, pressButton };
+  return { ...rendered, api };
 }
 
 function pickBirthDate(date) {
@@ -59,22 +57,22 @@ test.each([
   ['Pick 3 to 10 interests.', { interests: [] }],
   ['Choose a vibe.', { vibe: '' }],
 ])('an untouched step stops with "%s"', async (name, missingValues) => {
-  const { pressButton, getCurrentRoute } = await renderStep(missingValues);
+  const { pressButtons, getCurrentRoute } = await renderStep(missingValues);
 
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   expect(await screen.findByRole('alert', { name })).toBeVisible();
   expect(getCurrentRoute().name).toBe('Subject');
 });
 
 test('saves a birth date before 1970 with the time zone', async () => {
-  const { api, pressButton, getCurrentRoute } = await renderStep({
+  const { api, pressButtons, getCurrentRoute } = await renderStep({
     birthDate: null,
   });
-  await pressButton('Birth date');
+  await pressButtons('Birth date');
   pickBirthDate(new Date(1962, 4, 4));
 
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   await waitFor(() =>
     expect(getCurrentRoute().params).toEqual({ stepIndex: 2 }),
@@ -102,12 +100,12 @@ test('shows an answer that was typed before a restart', async () => {
 });
 
 test('offers the city list when location is denied', async () => {
-  const { pressButton } = await renderStep(
+  const { pressButtons } = await renderStep(
     { lat: null },
     { location: { requestPermission: async () => 'denied' } },
   );
 
-  await pressButton('Use my location');
+  await pressButtons('Use my location');
 
   expect(await screen.findByLabelText('Search for a city')).toBeVisible();
 });

@@ -13,14 +13,8 @@ import { VerificationScreen } from './VerificationScreen';
 const PHOTOS = [{ id: 'first' }, { id: 'second' }];
 const APPLICANT = { state: 'onboarding', photos: PHOTOS };
 
-async function renderVerification(member) {
-  const rendered = await renderScreen(VerificationScreen, { member });
-  async function pressButtons(...names) {
-    for (const name of names) {
-      await rendered.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-  return { ...rendered, pressButtons };
+function renderVerification(member) {
+  return renderScreen(VerificationScreen, { member });
 }
 
 function renderRejection(reason, attemptsLeft) {

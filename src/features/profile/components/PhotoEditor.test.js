@@ -14,16 +14,10 @@ const PHOTOS = [
   { id: 'third', thumbnailUrl: '/media/third', isApproved: false },
 ];
 
-async function renderEditor() {
-  const rendered = await renderComponent(<PhotoEditor />, {
+function renderEditor() {
+  return renderComponent(<PhotoEditor />, {
     member: { photos: PHOTOS },
   });
-  async function pressButtons(...names) {
-    for (const name of names) {
-      await rendered.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-  return { ...rendered, pressButtons };
 }
 
 test('marks an unapproved photo as in review', async () => {
