@@ -48,7 +48,7 @@ if (!process.argv.includes('--empty')) {
 const commands = [
   { name: 'server', command: `python -m config.server --port ${SERVER_PORT}` },
   ...(REDIS_URL
-    ? [{ name: 'worker', command: 'celery -A config worker --pool solo' }]
+    ? [{ name: 'worker', command: 'celery -A config -q worker --pool solo' }]
     : []),
 ];
 concurrently(
