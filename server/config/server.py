@@ -18,6 +18,8 @@ from config.prepared_websocket import PreparedWebSocketProtocol
 from posy.common.limits import JSON_BYTES
 
 LISTEN_BACKLOG = 1024
+# Django switches threads to write each chunk of a large request body.
+BODY_CHUNK_BYTES = 1024 * 1024
 # At the default of 700 allocations, the collector runs several times in each request.
 GC_ALLOCATION_THRESHOLD = 20_000
 
@@ -33,7 +35,7 @@ class BoundedServer(Server):
             signal_handlers=signal_handlers,
             websocket_max_message_size=JSON_BYTES,
             websocket_max_frame_size=JSON_BYTES,
-            request_buffer_size=JSON_BYTES,
+            request_buffer_size=BODY_CHUNK_BYTES,
             ready_callable=lambda: reactor.callWhenRunning(self.listen_on_endpoint, endpoint),
             server_name="",
         )

@@ -7,6 +7,11 @@ from django.utils import timezone
 from posy.accounts.models import Block, User, UserState
 from posy.common.errors import NotFoundError
 
+# The columns that `UserSummarySerializer` reads.
+USER_SUMMARY_FIELDS = ("first_name", "public_photo_ids")
+# Members with only those columns and the ones that `is_verified` reads.
+USER_SUMMARIES = User.objects.only(*USER_SUMMARY_FIELDS, "state", "suspended_until")
+
 
 def filter_visible_users(queryset: QuerySet[User], viewer: User) -> QuerySet[User]:
     """Keep the verified, unsuspended members who share no block with `viewer`."""
@@ -33,9 +38,8 @@ def get_visible_summaries(user_ids: Collection[UUID], viewer: User) -> dict[UUID
 
     The ORM builds these two flat queries in half the time that the subqueries take.
     """
-    users = User.objects.filter(id__in=set(user_ids) - get_blocked_user_ids(viewer.id))
-    summaries = users.only("first_name", "public_photo_ids", "state", "suspended_until")
-    return {user.id: user for user in summaries if user.is_verified}
+    users = USER_SUMMARIES.filter(id__in=set(user_ids) - get_blocked_user_ids(viewer.id))
+    return {user.id: user for user in users if user.is_verified}
 
 
 def get_profile_for_user(*, user_id: UUID, viewer: User) -> User:

@@ -8,11 +8,10 @@ from uuid import UUID
 
 from djangorestframework_camel_case.util import underscoreize
 
-from posy.accounts.models import User
+from posy.accounts.selectors import USER_SUMMARIES
 from posy.chat import services
 from posy.chat.events import CLIENT_EVENTS
 from posy.chat.presenters import Payload
-from posy.chat.selectors import USER_SUMMARY_FIELDS
 from posy.common import rate_limits
 from posy.common.errors import ApiError, convert_exception
 from posy.common.realtime import batch_events, encode_frame
@@ -28,8 +27,6 @@ SERVICES_BY_EVENT_TYPE: dict[str, Callable[..., Payload | None]] = {
     "read": services.mark_read,
     "typing": services.publish_typing,
 }
-
-SENDERS = User.objects.only("state", "suspended_until", *USER_SUMMARY_FIELDS)
 
 # Shared instances, because building a serializer's fields costs more than validating a frame.
 SERIALIZERS_BY_EVENT_TYPE = {name: serializer() for name, serializer in CLIENT_EVENTS.items()}
@@ -52,7 +49,7 @@ def apply_event(user_id: UUID, event: dict[str, Any]) -> Payload | None:
     event_type = fields.pop("type")
 
     # The account's state can change while its socket is open.
-    user = SENDERS.get(id=user_id)
+    user = USER_SUMMARIES.get(id=user_id)
     if not user.is_verified:
         raise ApiError("not_verified", "The account must be verified.", status=403)
     if event_type == "message":

@@ -13,7 +13,7 @@ from django.db.models import (
 )
 
 from posy.accounts.models import User
-from posy.accounts.selectors import filter_visible_users
+from posy.accounts.selectors import USER_SUMMARY_FIELDS, filter_visible_users
 from posy.chat.models import (
     ChannelKind,
     ChannelMember,
@@ -26,7 +26,6 @@ from posy.chat.models import (
 from posy.common.errors import NotFoundError
 
 MAX_UNREAD_COUNT = 100
-USER_SUMMARY_FIELDS = ("first_name", "public_photo_ids")
 
 
 class RowCount(Subquery):

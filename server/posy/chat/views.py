@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from posy.accounts.models import User
-from posy.accounts.selectors import get_blocked_user_ids
+from posy.accounts.selectors import USER_SUMMARY_FIELDS, get_blocked_user_ids
 from posy.chat import input_serializers, selectors, serializers, services
 from posy.chat.presenters import Payload, present_channels, present_message
 from posy.common.errors import NotFoundError
@@ -133,7 +133,7 @@ class ChannelMemberListView(APIView):
         membership = selectors.get_membership_for_user(channel_id=channel_id, user=request.user)
         users = selectors.get_channel_users(channel_id=channel_id, viewer=request.user)
         serializer = serializers.ChannelMemberListSerializer(
-            {"results": users.only(*selectors.USER_SUMMARY_FIELDS)},
+            {"results": users.only(*USER_SUMMARY_FIELDS)},
             context={"host_id": membership.channel.host_id},
         )
         return Response(serializer.data)

@@ -78,7 +78,7 @@ def get_winning_index(poll: Poll) -> int:
 def close_plan_poll(*, audience: Audience, poll_id: UUID) -> PollResult:
     """Close a `time` or `spot` poll and return its winner. The caller authorizes the host."""
     channel_id = audience.channel.id
-    poll = Poll.objects.filter(id=poll_id).select_related("message").first()
+    poll = Poll.objects.filter(id=poll_id).select_related("message__sender").first()
     if poll is None or poll.message.channel_id != channel_id or poll.topic == PollTopic.GENERAL:
         raise NotFoundError(f"poll_id={poll_id} is not a plan poll of channel_id={channel_id}.")
     if poll.applied_index is None:
