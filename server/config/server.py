@@ -18,7 +18,7 @@ from config.prepared_websocket import PreparedWebSocketProtocol
 from posy.common.limits import JSON_BYTES
 
 LISTEN_BACKLOG = 1024
-# Django switches threads to write each chunk of a large request body.
+# Daphne passes a request body to Django in chunks of this size, one ASGI message each.
 BODY_CHUNK_BYTES = 1024 * 1024
 # At the default of 700 allocations, the collector runs several times in each request.
 GC_ALLOCATION_THRESHOLD = 20_000
