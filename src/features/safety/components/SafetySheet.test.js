@@ -24,12 +24,10 @@ function OpenSafetySheet(props) {
 }
 
 async function renderSheet(props) {
-  const { user } = await renderComponent(<OpenSafetySheet {...props} />);
-  return async function pressButtons(...names) {
-    for (const name of names) {
-      await user.press(await screen.findByRole('button', { name }));
-    }
-  };
+  const { pressButtons } = await renderComponent(
+    <OpenSafetySheet {...props} />,
+  );
+  return pressButtons;
 }
 
 const getNoteField = () => screen.getByLabelText('Note (optional)');
