@@ -34,12 +34,8 @@ def get_blocked_user_ids(user_id: UUID) -> set[UUID]:
 
 
 def get_visible_summaries(user_ids: Collection[UUID], viewer: User) -> dict[UUID, User]:
-    """Apply the rule of `filter_visible_users` to a few known members, loaded as summaries.
-
-    The ORM builds these two flat queries in half the time that the subqueries take.
-    """
-    users = USER_SUMMARIES.filter(id__in=set(user_ids) - get_blocked_user_ids(viewer.id))
-    return {user.id: user for user in users if user.is_verified}
+    users = filter_visible_users(USER_SUMMARIES.filter(id__in=user_ids), viewer)
+    return {user.id: user for user in users}
 
 
 def get_profile_for_user(*, user_id: UUID, viewer: User) -> User:

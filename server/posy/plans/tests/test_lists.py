@@ -169,7 +169,7 @@ def test_request_count_reaches_only_the_host(api_client, client):
 @pytest.mark.parametrize("size", [1, 4])
 @pytest.mark.parametrize(
     ("path", "expected"),
-    [("/plans", 5), ("/me/plans?tab=hosting", 5), ("/plans/{id}", 6), ("/plans/{id}/requests", 3)],
+    [("/plans", 4), ("/me/plans?tab=hosting", 4), ("/plans/{id}", 5), ("/plans/{id}/requests", 3)],
 )
 def test_query_count_is_constant(client, viewer, django_assert_num_queries, path, expected, size):
     for _ in range(size):

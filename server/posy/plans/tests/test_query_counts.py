@@ -8,14 +8,14 @@ from posy.plans.tests.factories import add_member, create_meetup
 @pytest.mark.parametrize(
     ("caller", "request_line", "expected"),
     [
-        ("outsider", "POST /join", 13),
-        ("outsider", "POST /waitlist", 13),
-        ("guest", "POST /confirm", 13),
+        ("outsider", "POST /join", 11),
+        ("outsider", "POST /waitlist", 11),
+        ("guest", "POST /confirm", 12),
         ("guest", "POST /leave", 13),
-        ("host", "POST /requests/{requester.id}/approve", 18),
-        ("host", "POST /requests/{requester.id}/decline", 10),
-        ("host", "DELETE /members/{guest.id}", 17),
-        ("host", "POST /cancel", 15),
+        ("host", "POST /requests/{requester.id}/approve", 17),
+        ("host", "POST /requests/{requester.id}/decline", 9),
+        ("host", "DELETE /members/{guest.id}", 16),
+        ("host", "POST /cancel", 14),
     ],
 )
 def test_query_count_of_a_write_is_independent_of_member_count(
