@@ -38,4 +38,5 @@ module.exports = {
   ],
   // A file's first render compiles React Native, which is slow on a cold cache.
   testTimeout: 60_000,
+  maxWorkers: '100%',
 };
