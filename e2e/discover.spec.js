@@ -16,17 +16,17 @@ import {
   setUsedQuota,
 } from './support/discover';
 
-// Each test has a place of its own, so that its stack holds only its members.
-let placeCount = 0;
-function createPlace() {
+// Each test has a location of its own, so that its stack holds only its members.
+let locationCount = 0;
+function createLocation() {
   const { workerIndex } = test.info();
-  return { lat: -60 + 2 * placeCount++, lng: -170 + 5 * workerIndex };
+  return { lat: -60 + 2 * locationCount++, lng: -170 + 5 * workerIndex };
 }
 
 test('acceptance 3: a mutual like shows the Match modal to B and a push to A', async ({
   openApp,
 }) => {
-  const [ana, bea] = await createNeighbours(createPlace(), ['Ana', 'Bea']);
+  const [ana, bea] = await createNeighbours(createLocation(), ['Ana', 'Bea']);
   const anaPage = await openApp(ana);
   await pressSwipeButton(anaPage, 'Bea', 'Like');
   await expect.poll(() => getSwipes(ana)).toHaveLength(1);
@@ -51,7 +51,7 @@ test('acceptance 3: a mutual like shows the Match modal to B and a push to A', a
 test('acceptance 4: a one-sided like opens no direct chat', async ({
   openApp,
 }) => {
-  const [ana, bea] = await createNeighbours(createPlace(), ['Ana', 'Bea']);
+  const [ana, bea] = await createNeighbours(createLocation(), ['Ana', 'Bea']);
   await likeMember(ana, bea);
 
   const page = await openApp(ana, {
@@ -71,7 +71,7 @@ test('acceptance 4: a one-sided like opens no direct chat', async ({
 test('acceptance 5: the 51st swipe opens the Paywall and succeeds after a trial', async ({
   openApp,
 }) => {
-  const [ana, bea] = await createNeighbours(createPlace(), [
+  const [ana, bea] = await createNeighbours(createLocation(), [
     'Ana',
     'Bea',
     'Cleo',
@@ -96,7 +96,7 @@ test('acceptance 5: the 51st swipe opens the Paywall and succeeds after a trial'
 test('acceptance 6: Liked You is blurred until she has Premium', async ({
   openApp,
 }) => {
-  const [ana, bea, cleo] = await createNeighbours(createPlace(), [
+  const [ana, bea, cleo] = await createNeighbours(createLocation(), [
     'Ana',
     'Bea',
     'Cleo',
@@ -127,7 +127,7 @@ test('acceptance 6: Liked You is blurred until she has Premium', async ({
 test('acceptance 11: offline swipes survive a restart and replay in order', async ({
   openApp,
 }) => {
-  const [ana, bea, cleo, dina] = await createNeighbours(createPlace(), [
+  const [ana, bea, cleo, dina] = await createNeighbours(createLocation(), [
     'Ana',
     'Bea',
     'Cleo',
@@ -159,9 +159,9 @@ test('acceptance 11: offline swipes survive a restart and replay in order', asyn
 test('a card dragged left is passed, and undo brings it back', async ({
   openApp,
 }) => {
-  const place = createPlace();
-  const [bea] = await createNeighbours(place, ['Bea', 'Cleo']);
-  const ana = await createMember(place);
+  const location = createLocation();
+  const [bea] = await createNeighbours(location, ['Bea', 'Cleo']);
+  const ana = await createMember(location);
   const page = await openApp(ana);
   await expect(getCard(page, 'Bea')).toBeVisible();
 

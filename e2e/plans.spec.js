@@ -30,7 +30,7 @@ function getExpectedReminderTimes(startsAt) {
   return [24, 2].map(hours => subHours(startsAt, hours).toISOString());
 }
 
-async function answerFirstReminder(page, answer) {
+async function respondToFirstReminder(page, actionLabel) {
   await expect.poll(() => getReminderTimes(page)).toHaveLength(2);
   const { scheduledNotifications } = await getDeviceState(page);
   await fireScheduledNotification(
@@ -39,7 +39,7 @@ async function answerFirstReminder(page, answer) {
   );
   await getButton(
     page.getByRole('alert', { name: 'Still coming?' }),
-    answer,
+    actionLabel,
   ).click();
 }
 
@@ -226,9 +226,9 @@ test('"Still coming?" confirms on yes and frees the seat on no', async ({
     members: [comingMember, absentMember],
   });
 
-  await answerFirstReminder(await openApp(comingMember), "Yes, I'm coming");
+  await respondToFirstReminder(await openApp(comingMember), "Yes, I'm coming");
   const absentPage = await openApp(absentMember);
-  await answerFirstReminder(absentPage, "I can't make it");
+  await respondToFirstReminder(absentPage, "I can't make it");
 
   await expect
     .poll(() => host.api.get(`/plans/${plan.id}`))

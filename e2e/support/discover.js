@@ -4,16 +4,16 @@ import { anonymousApi, createMember } from './api';
 
 const NEIGHBOUR_SPACING_DEGREES = 0.01;
 
-/** Creates members due north of `place`, so that its Discover stack shows them in this order. */
-export async function createNeighbours(place, firstNames, fields = {}) {
+/** Creates members due north of `location`, so that its Discover stack shows them in this order. */
+export async function createNeighbours(location, firstNames, fields = {}) {
   const members = [];
   for (const [index, firstName] of firstNames.entries()) {
     const lat = Number(
-      (place.lat + (index + 1) * NEIGHBOUR_SPACING_DEGREES).toFixed(2),
+      (location.lat + (index + 1) * NEIGHBOUR_SPACING_DEGREES).toFixed(2),
     );
     members.push(
       await createMember({
-        ...place,
+        ...location,
         lat,
         firstName,
         portraitNumber: index + 4,

@@ -64,8 +64,8 @@ class MemberConsumer(AsyncWebsocketConsumer):
         event = decode_frame(text_data)
         if event.get("type") == "ping":
             await self.send_frame(PONG_FRAME)
-        elif answer := await handle_event_async(self.user_id, event):
-            await self.send_frame(answer)
+        elif response := await handle_event_async(self.user_id, event):
+            await self.send_frame(response)
 
     async def send_frame(self, frame: str) -> None:
         await self.send(text_data=frame)

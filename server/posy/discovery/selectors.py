@@ -27,9 +27,9 @@ def is_visible(*, user_id: UUID, viewer: User) -> bool:
 def list_unanswered_likes(*, user: User) -> QuerySet[Swipe]:
     """Return the likes that `user` received from members whom she has not swiped."""
     sender = get_discoverable_users(viewer=user).filter(id=OuterRef("from_user_id"))
-    answer = Swipe.objects.filter(from_user=user, to_user=OuterRef("from_user_id"))
+    own_swipe = Swipe.objects.filter(from_user=user, to_user=OuterRef("from_user_id"))
     return Swipe.objects.filter(
-        Exists(sender), ~Exists(answer), to_user=user, action=SwipeAction.LIKE
+        Exists(sender), ~Exists(own_swipe), to_user=user, action=SwipeAction.LIKE
     )
 
 

@@ -72,8 +72,8 @@ def send_request(scenario, case, actor):
 def send_client_event(scenario, case, actor):
     frame = {"type": get_base_name(case), "clientId": "$unused", **cases.CLIENT_FRAMES[case]}
     event = decode_frame(json.dumps(substitute_ids(frame, scenario)))
-    answer = json.loads(handle_event(scenario.users[actor].id, event))
-    return answer.get("code", answer["type"]), answer
+    response = json.loads(handle_event(scenario.users[actor].id, event))
+    return response.get("code", response["type"]), response
 
 
 def run_cell(scenario, published_events, case, caller):
@@ -83,7 +83,7 @@ def run_cell(scenario, published_events, case, caller):
     with transaction.atomic():
         actor = scenario.prepare_caller(caller)
         with TestCase.captureOnCommitCallbacks(execute=True):
-            outcome, answer = send(scenario, case, actor)
+            outcome, response = send(scenario, case, actor)
         transaction.set_rollback(True)
     frames = [
         (name, json.loads(envelope.frame))
@@ -91,4 +91,4 @@ def run_cell(scenario, published_events, case, caller):
         for name in scenario.users
         if envelope.frame and scenario.ids[name] in envelope.user_ids
     ]
-    return Result(outcome, [(actor, answer), *frames])
+    return Result(outcome, [(actor, response), *frames])

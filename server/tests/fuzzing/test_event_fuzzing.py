@@ -59,12 +59,12 @@ def describe_event(event_type):
     def get_reference(name):
         return {"$ref": f"#/components/schemas/{name}"}
 
-    answer = {"anyOf": [get_reference("AckEvent"), get_reference("ErrorEvent")]}
+    response = {"anyOf": [get_reference("AckEvent"), get_reference("ErrorEvent")]}
     request = get_reference(f"{event_type.title()}ClientEventRequest")
     return {
         "post": {
             "requestBody": describe_json_body(request),
-            "responses": {"200": describe_json_body(answer)},
+            "responses": {"200": describe_json_body(response)},
         }
     }
 
@@ -81,27 +81,27 @@ def send_event(host, event):
         return handle_event(host.id, decode_frame(json.dumps(event))).encode()
 
 
-def build_response(answer):
+def build_response(frame):
     request = httpx.Request("POST", "http://localhost/ws")
     headers = {"content-type": ["application/json"]}
-    return schemathesis.Response(200, headers, answer, request, elapsed=0, verify=False)
+    return schemathesis.Response(200, headers, frame, request, elapsed=0, verify=False)
 
 
-def is_server_failure(answer):
-    return json.loads(answer).get("code") == "service_unavailable"
+def is_server_failure(response):
+    return json.loads(response).get("code") == "service_unavailable"
 
 
 @pytest.mark.parametrize("event_type", EVENT_TYPES)
 @FUZZING_SETTINGS
 @given(data=st.data())
-def test_generated_event_gets_a_documented_answer(event_type, host, data):
+def test_generated_event_gets_a_documented_response(event_type, host, data):
     operation = SCHEMA[f"/{event_type}"]["POST"]
     event = use_known_ids(data.draw(operation.as_strategy()).body, host.ids)
 
-    answer = send_event(host, {**event, "clientId": str(uuid4())})
+    response = send_event(host, {**event, "clientId": str(uuid4())})
 
-    assert not is_server_failure(answer)
-    assert operation.is_valid_response(build_response(answer))
+    assert not is_server_failure(response)
+    assert operation.is_valid_response(build_response(response))
 
 
 @pytest.mark.parametrize("event", EVENTS, ids=lambda event: event.get("kind", event["type"]))

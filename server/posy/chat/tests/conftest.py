@@ -48,8 +48,8 @@ def send_event(commit):
     def send(user, event_type, **fields):
         frame = json.dumps({"type": event_type, "clientId": uuid4(), **fields}, default=str)
         with commit():
-            answer = handle_event(user.id, decode_frame(frame))
-        return answer and json.loads(answer)
+            response = handle_event(user.id, decode_frame(frame))
+        return response and json.loads(response)
 
     return send
 

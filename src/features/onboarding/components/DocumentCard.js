@@ -25,7 +25,7 @@ const TILE_SIZE = 80;
 export function DocumentCard({ kind, isSubmitting }) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const document = useVerificationStore(state => state.documents[kind]);
+  const capture = useVerificationStore(state => state.documents[kind]);
   const setDocument = useVerificationStore(state => state.setDocument);
   const isSelfie = kind === 'selfie';
 
@@ -47,8 +47,8 @@ export function DocumentCard({ kind, isSubmitting }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        {document ? (
-          <ProfilePhoto uri={document.file.uri} style={styles.photo} />
+        {capture ? (
+          <ProfilePhoto uri={capture.file.uri} style={styles.photo} />
         ) : (
           <ArtTile
             source={isSelfie ? ART.selfie : ART.idCard}
@@ -62,7 +62,7 @@ export function DocumentCard({ kind, isSubmitting }) {
             <Text variant="item" style={styles.titleText}>
               {t(`verification.documents.${kind}.title`)}
             </Text>
-            {document && !document.error && (
+            {capture && !capture.error && (
               <Icon name="check-circle" color="success" size={sizes.iconSm} />
             )}
           </View>
@@ -71,24 +71,22 @@ export function DocumentCard({ kind, isSubmitting }) {
           </Text>
         </View>
       </View>
-      <ErrorText>
-        {document?.error && getErrorMessage(document.error)}
-      </ErrorText>
-      {isSubmitting && document ? (
+      <ErrorText>{capture?.error && getErrorMessage(capture.error)}</ErrorText>
+      {isSubmitting && capture ? (
         <View style={styles.progress}>
           <ProgressBar
-            progress={document.progress}
+            progress={capture.progress}
             label={t('profile.photos.uploading')}
           />
         </View>
       ) : (
         <View style={styles.actions}>
           <Button
-            variant={document ? 'outline' : 'secondary'}
+            variant={capture ? 'outline' : 'secondary'}
             size="small"
             icon="camera-outline"
             label={
-              document
+              capture
                 ? t(`verification.documents.${kind}.retake`)
                 : t(`verification.documents.${kind}.action`)
             }
