@@ -19,12 +19,14 @@ export function EmptyState({
   action,
   secondaryAction,
   children,
+  scrollProps,
   style,
 }) {
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      {...scrollProps}
       contentContainerStyle={[styles.content, style]}
     >
       <HaloArt source={art} size={isShortWindow ? sizes.art : sizes.artLg} />
