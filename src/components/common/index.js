@@ -25,6 +25,7 @@ export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { ScreenState } from './ScreenState';
+export { ScrollEdge, useScrollEdges } from './ScrollEdge';
 export { ScrollScreen } from './ScrollScreen';
 export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
