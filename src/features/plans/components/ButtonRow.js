@@ -7,11 +7,11 @@ import { spacing } from '../../../constants/theme';
 export function ButtonRow({ buttons }) {
   return (
     <View style={styles.row}>
-      {buttons.map(button => (
+      {buttons.map(({ style, ...button }) => (
         <Button
           key={button.label}
           size="small"
-          style={styles.button}
+          style={[styles.button, style]}
           {...button}
         />
       ))}

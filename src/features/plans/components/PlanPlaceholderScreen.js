@@ -9,9 +9,33 @@ import {
   ScreenHeader,
   ScreenState,
   Skeleton,
-  SkeletonList,
 } from '../../../components/common';
 import { radius, sizes, spacing } from '../../../constants/theme';
+
+function FactSkeleton() {
+  return (
+    <View style={styles.fact}>
+      <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} />
+      <View style={styles.lines}>
+        <Skeleton width="60%" height={spacing.md} />
+        <Skeleton width="35%" height={spacing.ms} />
+      </View>
+    </View>
+  );
+}
+
+function PlanSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={sizes.artLg} borderRadius={radius.lg} />
+      <Skeleton width="70%" height={sizes.iconLg} />
+      <FactSkeleton />
+      <FactSkeleton />
+      <Skeleton height={spacing.md} />
+      <Skeleton width="80%" height={spacing.md} />
+    </View>
+  );
+}
 
 /** Stands for a screen whose Plan is loading, failed to load or is no longer available. */
 export function PlanPlaceholderScreen({ request }) {
@@ -23,15 +47,7 @@ export function PlanPlaceholderScreen({ request }) {
       <ScreenState
         request={request}
         hasContent={false}
-        skeleton={
-          <>
-            <View style={styles.skeleton}>
-              <Skeleton height={sizes.artLg} borderRadius={radius.lg} />
-              <Skeleton width="70%" height={sizes.iconLg} />
-            </View>
-            <SkeletonList rowCount={3} />
-          </>
-        }
+        skeleton={<PlanSkeleton />}
         empty={
           <EmptyState
             art={ART.calendar}
@@ -49,5 +65,7 @@ export function PlanPlaceholderScreen({ request }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg, padding: spacing.md },
+  skeleton: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  lines: { flex: 1, gap: spacing.sm },
 });

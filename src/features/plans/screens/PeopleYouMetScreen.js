@@ -56,7 +56,12 @@ export function PeopleYouMetScreen({ navigation, route }) {
                 size={sizes.avatarLg}
                 borderRadius={radius.lg}
               />
-              <Text role="heading" variant="heading" align="center">
+              <Text
+                role="heading"
+                variant="heading"
+                align="center"
+                style={styles.title}
+              >
                 {plan.title}
               </Text>
               <Text variant="captionStrong" color="primary" align="center">
@@ -90,6 +95,7 @@ export function PeopleYouMetScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.ms, padding: spacing.md, paddingTop: spacing.sm },
   plan: { alignItems: 'center', gap: spacing.xs },
+  title: { marginTop: spacing.sm },
   intro: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
   footer: { paddingHorizontal: spacing.md },
 });

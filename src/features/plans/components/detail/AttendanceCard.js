@@ -31,6 +31,7 @@ export function AttendanceCard({ plan, onLeave }) {
           {
             label: t('plans.attendance.no'),
             variant: 'outline',
+            style: styles.leaveButton,
             onPress: onLeave,
           },
         ]}
@@ -46,4 +47,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.primaryTint,
   },
+  leaveButton: { backgroundColor: colors.background },
 }));

@@ -1,7 +1,12 @@
 import { useController } from 'react-hook-form';
 
 import { SwitchRow } from '../../../../components/common';
-import { createStyles, radius, spacing } from '../../../../constants/theme';
+import {
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+} from '../../../../constants/theme';
 
 export function SwitchField({ control, name, ...props }) {
   const styles = useStyles();
@@ -20,6 +25,8 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     paddingVertical: spacing.ms,
     borderRadius: radius.md,
-    backgroundColor: colors.fill,
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
   },
 }));
