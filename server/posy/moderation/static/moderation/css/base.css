@@ -114,7 +114,7 @@ textarea {
 }
 
 :focus-visible {
-  outline: 3px solid var(--info);
+  outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 

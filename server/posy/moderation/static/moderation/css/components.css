@@ -82,7 +82,6 @@ legend {
 }
 
 .field :focus-visible {
-  outline: 2px solid var(--primary-text);
   outline-offset: -1px;
 }
 
@@ -93,8 +92,17 @@ legend {
   appearance: none;
 }
 
+.field input::-webkit-search-cancel-button {
+  width: 24px;
+  height: 24px;
+  background: url('../close.svg');
+  cursor: pointer;
+  appearance: none;
+}
+
 .field [aria-invalid='true'] {
-  outline: 1px solid var(--danger);
+  border-color: var(--danger);
+  box-shadow: 0 0 0 1px var(--danger);
 }
 
 .field input[autocomplete='one-time-code'] {

@@ -89,8 +89,9 @@ main {
 }
 
 kbd {
+  display: inline-block;
   min-width: 24px;
-  padding: 1px 6px;
+  padding: 1px 4px;
   border: 1px solid color-mix(in srgb, currentcolor 35%, transparent);
   border-radius: 7px;
   font: inherit;
@@ -216,6 +217,10 @@ tr:has(.row-link):hover {
   gap: 16px;
 }
 
+.dialog-buttons {
+  margin-top: 8px;
+}
+
 .term {
   gap: 0;
   padding-inline-start: 16px;
@@ -259,6 +264,11 @@ dialog h2 {
     display: block;
   }
 
+  .sidebar {
+    border-inline-end: 0;
+    border-bottom: 1px solid var(--divider);
+  }
+
   .sidebar-content.stack {
     display: grid;
     grid-template-columns: 1fr auto;
@@ -270,6 +280,8 @@ dialog h2 {
   .sidebar nav {
     display: flex;
     grid-area: 2 / 1 / auto / -1;
+    margin-inline: -16px;
+    padding-inline: 12px;
     overflow-x: auto;
   }
 

@@ -18,6 +18,10 @@
   justify-content: start;
 }
 
+.decision > .caption {
+  margin-bottom: 8px;
+}
+
 .decision .button kbd {
   margin-inline-start: auto;
 }
@@ -52,7 +56,7 @@ figure a,
 
 .photo-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(112px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(112px, 30%), 1fr));
   gap: 12px;
 }
 
@@ -172,6 +176,15 @@ fieldset {
 .option:has(:checked) {
   border-color: var(--primary);
   background: var(--primary-tint);
+}
+
+.option:has(:focus-visible) {
+  outline: 2px solid var(--text);
+  outline-offset: 1px;
+}
+
+.option :focus-visible {
+  outline: none;
 }
 
 .option img {
