@@ -225,6 +225,9 @@ test('subscription: Liked You and the offer', async ({ openApp }) => {
     variants: ['small'],
   });
   await setLanguage(page, 'en');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await captureScreen(page, 'subscription/offer-short');
+  await page.setViewportSize({ width: 390, height: 844 });
 
   await getButton(page, 'Restore').click();
   await captureScreen(page, 'subscription/nothing-to-restore');
@@ -253,7 +256,9 @@ test('subscription: swipe limit, failed receipt upload and restore', async ({
   const page = await openApp(ana);
   await pressSwipeButton(page, 'Bea', 'Like');
   await expect(getButton(page, 'Start free trial')).toBeVisible();
-  await captureScreen(page, 'subscription/swipe-limit');
+  await captureScreen(page, 'subscription/swipe-limit', {
+    variants: ['small'],
+  });
 
   const restoreRequests = await failRequests(page, '/subscription/receipts');
   await getButton(page, 'Start free trial').click();

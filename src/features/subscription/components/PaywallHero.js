@@ -10,6 +10,7 @@ import {
   Touchable,
 } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumGradient } from './PremiumGradient';
 
@@ -18,6 +19,7 @@ export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactPaywall();
 
   return (
     <PremiumGradient style={[styles.hero, { paddingTop: insets.top }]}>
@@ -45,9 +47,12 @@ export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
         </Touchable>
       </View>
       <View style={styles.titleRow}>
-        <PosyMark size={sizes.avatarSm} color="onMedia" />
+        <PosyMark
+          size={isCompact ? sizes.avatarXs : sizes.avatarSm}
+          color="onMedia"
+        />
         <Text
-          variant="display"
+          variant={isCompact ? 'heading' : 'display'}
           color="onMedia"
           role="heading"
           style={styles.title}
@@ -56,7 +61,9 @@ export function PaywallHero({ reason, isRestoring, onRestore, onClose }) {
         </Text>
       </View>
       {reason === 'swipes' && (
-        <Text color="onMedia">{t('subscription.swipeLimitReached')}</Text>
+        <Text variant={isCompact ? 'small' : 'body'} color="onMedia">
+          {t('subscription.swipeLimitReached')}
+        </Text>
       )}
       <PremiumBenefits highlightedName={reason} />
     </PremiumGradient>

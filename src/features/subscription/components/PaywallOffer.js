@@ -6,11 +6,22 @@ import { Banner, Button, Text } from '../../../components/common';
 import { createStyles, spacing } from '../../../constants/theme';
 import { formatPrice } from '../../../i18n/format';
 import { DocumentLinks } from '../../onboarding/components/DocumentLinks';
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 import { ProductOption } from './ProductOption';
+
+function FreeFeaturesNote({ style }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color="textSecondary" align="center" style={style}>
+      {t('subscription.freeFeatures')}
+    </Text>
+  );
+}
 
 export function PaywallOffer({ products, isTrialEligible, checkout }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactPaywall();
   const [selectedId, setSelectedId] = useState(products[0].id);
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
   const getTrialDays = ({ trialDays }) => (isTrialEligible ? trialDays : 0);
@@ -21,30 +32,25 @@ export function PaywallOffer({ products, isTrialEligible, checkout }) {
 
   return (
     <View style={styles.offer}>
-      <View
-        role="radiogroup"
-        aria-label={t('subscription.choosePeriod')}
-        style={styles.options}
-      >
-        {products.map(option => (
-          <ProductOption
-            key={option.id}
-            product={option}
-            trialDays={getTrialDays(option)}
-            isSelected={option.id === product.id}
-            disabled={checkout.pendingOperation !== null}
-            onPress={() => setSelectedId(option.id)}
-          />
-        ))}
-      </View>
-      <View style={styles.notice}>
-        {checkout.notice ? (
-          <Banner {...checkout.notice} />
-        ) : (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('subscription.freeFeatures')}
-          </Text>
-        )}
+      <View style={styles.choices}>
+        <View
+          role="radiogroup"
+          aria-label={t('subscription.choosePeriod')}
+          style={styles.options}
+        >
+          {products.map(option => (
+            <ProductOption
+              key={option.id}
+              product={option}
+              trialDays={getTrialDays(option)}
+              isSelected={option.id === product.id}
+              disabled={checkout.pendingOperation !== null}
+              onPress={() => setSelectedId(option.id)}
+            />
+          ))}
+        </View>
+        {checkout.notice && <Banner {...checkout.notice} />}
+        {!checkout.notice && !isCompact && <FreeFeaturesNote />}
       </View>
       <Button
         variant="premium"
@@ -64,6 +70,7 @@ export function PaywallOffer({ products, isTrialEligible, checkout }) {
             : t('subscription.renewalTerms', { price })}
         </Text>
         <DocumentLinks />
+        {isCompact && <FreeFeaturesNote style={styles.footnote} />}
       </View>
     </View>
   );
@@ -71,6 +78,7 @@ export function PaywallOffer({ products, isTrialEligible, checkout }) {
 
 const useStyles = createStyles(() => ({
   offer: { flexGrow: 1, gap: spacing.ms },
+  choices: { flexGrow: 1, gap: spacing.ms },
   options: { gap: spacing.sm },
-  notice: { flexGrow: 1 },
+  footnote: { marginBottom: spacing.md },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '../../../components/common';
 import { createStyles, radius, sizes, spacing } from '../../../constants/theme';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 
 const BENEFITS = [
   { name: 'swipes', icon: 'infinity' },
@@ -12,25 +12,25 @@ const BENEFITS = [
   { name: 'ads', icon: 'eye-off-outline' },
 ];
 
-/** A grid of tiles, or a list in a narrow window. */
+/** A grid of tiles, or a list in the compact layout. */
 export function PremiumBenefits({ highlightedName }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isCompact = useIsCompactPaywall();
 
   return (
-    <View style={isNarrow ? styles.list : styles.grid}>
+    <View style={isCompact ? styles.list : styles.grid}>
       {BENEFITS.map(({ name, icon }) => (
         <View
           key={name}
           style={[
-            isNarrow ? styles.row : styles.tile,
+            isCompact ? styles.row : styles.tile,
             name === highlightedName && styles.highlighted,
           ]}
         >
           <Icon
             name={icon}
-            size={isNarrow ? sizes.iconSm : sizes.icon}
+            size={isCompact ? sizes.iconSm : sizes.icon}
             color="onMedia"
           />
           <Text variant="label" color="onMedia" style={styles.label}>
@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     paddingHorizontal: spacing.ms,
     borderRadius: radius.sm,
   },
