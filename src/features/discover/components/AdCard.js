@@ -50,6 +50,7 @@ export function AdCard({ promotion, isActive, isCompact }) {
       <Button
         label={promotion.actionLabel}
         icon="open-in-new"
+        color="onMedia"
         onPress={() => isActive && openPromotion(promotion)}
         size={isCompact ? 'small' : 'large'}
         style={styles.action}
@@ -82,5 +83,6 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   art: { width: sizes.artLg, height: sizes.artLg, maxHeight: '100%' },
-  action: { marginTop: spacing.sm },
+  // The card's gradient is light in both palettes, so the button ignores the dark one.
+  action: { marginTop: spacing.sm, backgroundColor: colors.brand },
 }));

@@ -52,10 +52,10 @@ export function MemberProfileScreen({ navigation, route }) {
   );
 
   return (
-    <Screen edges={profile ? ['bottom'] : ['top', 'bottom']}>
+    <Screen>
       {profile ? (
         <>
-          <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
+          <View style={[styles.toolbar, { top: insets.top + spacing.md }]}>
             <IconButton
               icon="chevron-left"
               label={t('common.back')}
@@ -71,7 +71,7 @@ export function MemberProfileScreen({ navigation, route }) {
               />
             )}
           </View>
-          <ScrollView>
+          <ScrollView style={styles.details}>
             <ProfileDetails profile={profile} />
           </ScrollView>
           {!isOwnProfile && (
@@ -116,6 +116,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  details: { borderTopStartRadius: radius.xl, borderTopEndRadius: radius.xl },
   footer: {
     paddingVertical: spacing.ms,
     paddingHorizontal: spacing.lg,
