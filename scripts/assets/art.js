@@ -17,7 +17,7 @@ const EMOJI_NAMES = {
   brunch: 'pancakes',
   calendar: 'spiral-calendar',
   camera: 'camera-with-flash',
-  chat: 'speech-balloon',
+  chat: 'open-mailbox-with-lowered-flag',
   coffee: 'hot-beverage',
   compass: 'compass',
   crown: 'crown',

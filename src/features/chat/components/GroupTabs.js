@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { SegmentedControl } from '../../../components/common';
-import { spacing } from '../../../constants/theme';
+import { createStyles, sizes, spacing } from '../../../constants/theme';
 import { useLoader } from '../../../hooks/useLoader';
 import { formatNumber, joinDetails } from '../../../i18n/format';
 import { subscribe } from '../../../services/realtime';
@@ -38,6 +38,7 @@ function usePlaylistRequest(channelId) {
 /** The body of a group chat: its conversation and its playlist. */
 export function GroupTabs({ channel }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { id: channelId, memberCount } = channel;
   const [tab, setTab] = useState('chat');
   const isReadOnly = useDeadline(channel.readOnlyAt);
@@ -55,15 +56,16 @@ export function GroupTabs({ channel }) {
 
   return (
     <>
-      <SegmentedControl
-        options={[
-          { value: 'chat', label: t('chat.header.chatTab') },
-          { value: 'playlist', label: playlistLabel },
-        ]}
-        value={tab}
-        onChange={setTab}
-        style={styles.tabs}
-      />
+      <View style={styles.tabs}>
+        <SegmentedControl
+          options={[
+            { value: 'chat', label: t('chat.header.chatTab') },
+            { value: 'playlist', label: playlistLabel },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
       {tab === 'chat' ? (
         <Conversation channel={channel} isReadOnly={isReadOnly} />
       ) : (
@@ -78,6 +80,11 @@ export function GroupTabs({ channel }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
-});
+const useStyles = createStyles(({ colors }) => ({
+  tabs: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.divider,
+  },
+}));

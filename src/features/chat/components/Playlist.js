@@ -70,6 +70,7 @@ export function Playlist({ channel, songs, request, isReadOnly }) {
           renderItem={renderSong}
           keyExtractor={song => song.id}
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          contentContainerStyle={styles.songs}
         />
         {addAction && <Button {...addAction} style={styles.addButton} />}
       </ScreenState>
@@ -99,5 +100,6 @@ export function Playlist({ channel, songs, request, isReadOnly }) {
 }
 
 const styles = StyleSheet.create({
+  songs: { paddingTop: spacing.sm },
   addButton: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });
