@@ -1,7 +1,4 @@
-import { addDays, subDays } from 'date-fns';
-
 import {
-  anonymousApi,
   captureScreen,
   choosePhotos,
   createMatch,
@@ -11,6 +8,7 @@ import {
   getDemoMember,
   MAIN_VARIANTS,
   navigateTo,
+  setLanguage,
   setOffline,
   setPermission,
   stallRequests,
@@ -18,12 +16,14 @@ import {
 } from '../support';
 import {
   createFriends,
-  createGroup,
   getBubble,
   getChatRoute,
   getComposer,
+  openChats,
+  openDemoChat,
   postMessage,
   postTexts,
+  pressButton,
   sendEvents,
   typeAndSend,
 } from '../support/chat';
@@ -31,30 +31,15 @@ import {
 const LONG_TEXT =
   'I finally tried the bakery you told me about and I have not stopped thinking about the cardamom buns since. We should go together next week, and then walk down to the river if the weather holds.';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function openChats(openApp, member, beforeLoad) {
-  const page = await openApp(member, { beforeLoad });
-  await page.getByRole('tab', { name: 'Chats' }).click();
-  return page;
-}
-
-// Opening a chat marks it read, so these use demo chats with nothing unread for the member.
-async function openDemoChat(openApp, firstName, title) {
-  const page = await openChats(openApp, await getDemoMember(firstName));
-  await pressButton(page, new RegExp(`^${title} ·`));
-  await expect(getComposer(page)).toBeVisible();
-  return page;
-}
-
 test('Chats', async ({ openApp }) => {
   const page = await openChats(openApp, await getDemoMember('Amara'));
   await expect(page.getByText('New friends')).toBeVisible();
   await captureScreen(page, 'chat/list', { variants: MAIN_VARIANTS });
   await page.setViewportSize({ width: 320, height: 568 });
   await captureScreen(page, 'chat/list-narrow', { variants: ['de'] });
+  await setLanguage(page, 'nl');
+  await captureScreen(page, 'chat/list-narrow-dutch');
+  await setLanguage(page, 'en');
   await page.setViewportSize({ width: 390, height: 844 });
   await page.getByLabel('Search').fill('sintra');
   await captureScreen(page, 'chat/list-search', { variants: ['keyboard'] });
@@ -68,7 +53,7 @@ test('Chats', async ({ openApp }) => {
 test('Chats without content', async ({ openApp }) => {
   const member = await createMember();
   await captureScreen(await openChats(openApp, member), 'chat/list-empty', {
-    variants: ['small'],
+    variants: ['small', 'dark'],
   });
   await captureScreen(
     await openChats(openApp, await getDemoMember('Samira')),
@@ -132,6 +117,9 @@ test('Direct Chat from a new friendship to its end', async ({ openApp }) => {
   await sendEvents(ana, [
     { type: 'reaction', messageId: longMessage.id, emoji: '😍' },
   ]);
+  await getBubble(page, 'Bea: Message deleted').click();
+  await captureScreen(page, 'chat/deleted-message-menu');
+  await pressButton(page, 'Cancel');
   await getBubble(page, 'Bea: I finally.*').click();
   await captureScreen(page, 'chat/message-menu', {
     variants: ['small', 'dark'],
@@ -238,78 +226,4 @@ test('a chat whose history has not loaded', async ({ openApp }) => {
     );
   await captureScreen(await openWith(stallRequests), 'chat/history-loading');
   await captureScreen(await openWith(failRequests), 'chat/history-error');
-});
-
-test('Group Chat', async ({ openApp }) => {
-  const page = await openDemoChat(openApp, 'Zoe', 'Pancakes and new faces');
-  await captureScreen(page, 'chat/group', {
-    variants: [...MAIN_VARIANTS, 'keyboard'],
-  });
-  await page.getByRole('radio').first().hover();
-  await page.mouse.wheel(0, -2000);
-  await captureScreen(page, 'chat/group-start');
-  await pressButton(page, 'Chat options');
-  await captureScreen(page, 'chat/group-menu');
-  await pressButton(page, 'Members');
-  await captureScreen(page, 'chat/members');
-  await page.keyboard.press('Escape');
-  await page.getByRole('button', { name: 'Spot', exact: true }).click();
-  await captureScreen(page, 'chat/spot-form', { variants: ['keyboard'] });
-  await page.keyboard.press('Escape');
-  await page.getByRole('tab', { name: 'Playlist' }).click();
-  await captureScreen(page, 'chat/playlist', {
-    variants: ['dark', 'largeText'],
-  });
-  await pressButton(page, 'Add a song');
-  await page.getByRole('textbox', { name: 'Link' }).fill('my favourite');
-  await pressButton(page, 'Add to playlist');
-  await captureScreen(page, 'chat/song-form', { variants: ['keyboard'] });
-});
-
-test('plan polls, and a read-only group', async ({ openApp }) => {
-  const { host, guest, plan, channelId } = await createGroup({
-    title: 'Sketching the rooftops, then a very long lunch by the river',
-  });
-  const page = await openApp(host, getChatRoute(channelId));
-  await page.getByRole('tab', { name: 'Playlist' }).click();
-  await captureScreen(page, 'chat/playlist-empty');
-  await page.getByRole('tab', { name: 'Chat' }).click();
-  await captureScreen(page, 'chat/group-new');
-
-  const options = [4, 5].map(dayCount => ({
-    startsAt: addDays(new Date(), dayCount),
-  }));
-  const { poll } = await postMessage(guest, channelId, {
-    kind: 'poll',
-    poll: { topic: 'time', question: 'When shall we meet?', options },
-  });
-  await sendEvents(guest, [{ type: 'vote', pollId: poll.id, optionIndex: 1 }]);
-  await captureScreen(page, 'chat/plan-poll', { variants: ['small'] });
-  await pressButton(page, 'Set as the Plan’s time');
-  await expect(page.getByText('The Plan now uses this time')).toBeVisible();
-  await captureScreen(page, 'chat/plan-poll-applied');
-
-  await anonymousApi.put(`/dev/plans/${plan.id}/schedule`, {
-    startsAt: subDays(new Date(), 9),
-  });
-  await captureScreen(
-    await openApp(guest, getChatRoute(channelId)),
-    'chat/read-only',
-  );
-});
-
-test('the poll form', async ({ openApp }) => {
-  const { host, channelId } = await createGroup();
-  const page = await openApp(host, getChatRoute(channelId));
-  await navigateTo(page, 'PollForm', { channelId });
-  await captureScreen(page, 'chat/poll-form', {
-    variants: ['keyboard', 'largeText'],
-  });
-  await pressButton(page, 'Add an option');
-  await page.getByRole('textbox', { name: 'Option 1' }).fill('Picnic');
-  await page.getByRole('textbox', { name: 'Option 2' }).fill('picnic');
-  await pressButton(page, 'Send poll');
-  await captureScreen(page, 'chat/poll-form-errors');
-  await page.getByRole('tab', { name: 'Time' }).click();
-  await captureScreen(page, 'chat/poll-form-time');
 });

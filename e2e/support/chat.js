@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { on } from 'node:events';
 
+import { expect } from '@playwright/test';
 import { addDays } from 'date-fns';
 import WebSocket from 'ws';
 
-import { createMatch, createMember } from './api';
+import { createMatch, createMember, getDemoMember } from './api';
 import { API_URL } from './environment';
 
 /** Two new members who have matched, and their chat. */
@@ -95,4 +96,22 @@ export async function typeAndSend(page, text) {
 /** The bubble whose accessible name starts with `label`, such as `Ana: Hello`. */
 export function getBubble(page, label) {
   return page.getByRole('button', { name: new RegExp(`^${label} ·`) });
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+export async function openChats(openApp, member, beforeLoad) {
+  const page = await openApp(member, { beforeLoad });
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  return page;
+}
+
+/** Opening a chat marks it read, so `title` must name a demo chat with nothing unread for the member. */
+export async function openDemoChat(openApp, firstName, title) {
+  const page = await openChats(openApp, await getDemoMember(firstName));
+  await pressButton(page, new RegExp(`^${title} ·`));
+  await expect(getComposer(page)).toBeVisible();
+  return page;
 }
