@@ -20,6 +20,7 @@ async function pressProvider(provider, identity = {}) {
   await user.press(
     screen.getByRole('button', { name: `Continue with ${provider}` }),
   );
+  return { user };
 }
 
 test("sends Apple's token, nonce and authorization code", async () => {
@@ -67,6 +68,18 @@ test('explains a refused token', async () => {
   await pressProvider('Google');
 
   expect(await screen.findByText(/That sign-in didn't work/)).toBeOnTheScreen();
+});
+
+test("clears one provider's error when the other is tried", async () => {
+  mockApi({ 'POST /auth/google': apiFailure(400, 'invalid_identity_token') });
+  const { user } = await pressProvider('Google', {
+    signInWithApple: async () => null,
+  });
+  await screen.findByText(/That sign-in didn't work/);
+
+  await user.press(screen.getByRole('button', { name: 'Continue with Apple' }));
+
+  expect(screen.queryByText(/That sign-in didn't work/)).toBeNull();
 });
 
 test('hides a provider that the phone lacks', async () => {

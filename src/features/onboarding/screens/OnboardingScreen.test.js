@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, mockApi, renderScreen } from '../../../testing';
+import {
+  buildUser,
+  mockApi,
+  networkFailure,
+  renderScreen,
+} from '../../../testing';
 import { useOnboardingStore } from '../store/useOnboardingStore';
 import { OnboardingScreen } from './OnboardingScreen';
 
@@ -108,4 +113,13 @@ test('offers the city list when location is denied', async () => {
   await pressButtons('Use my location');
 
   expect(await screen.findByLabelText('Search for a city')).toBeVisible();
+});
+
+test('shows the error when the location is not saved', async () => {
+  const { pressButtons } = await renderStep({ lat: null });
+  mockApi({ 'PUT /me/location': networkFailure() });
+
+  await pressButtons('Use my location');
+
+  expect(await screen.findByText(/We can't reach Posy/)).toBeOnTheScreen();
 });

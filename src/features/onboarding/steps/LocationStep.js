@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ART } from '../../../assets/art';
-import { Button, FormScreen } from '../../../components/common';
+import { Button, ErrorText, FormScreen } from '../../../components/common';
 import { CitySearch } from '../../profile/components/CitySearch';
 import { LocationErrorBanner } from '../../profile/components/LocationErrorBanner';
 import { useLocationActions } from '../../profile/hooks/useLocationActions';
@@ -25,6 +25,7 @@ export function LocationStep({ header, onDone }) {
         <LocationErrorBanner error={location.deviceError} />
         <CitySearch onSelect={location.selectCity} />
         <Button variant="text" {...deviceButtonProps} />
+        <ErrorText align="center">{location.saveErrorMessage}</ErrorText>
       </FormScreen>
     );
   }
@@ -35,6 +36,7 @@ export function LocationStep({ header, onDone }) {
       subtitle={t('onboarding.location.body')}
       footer={
         <>
+          <ErrorText align="center">{location.saveErrorMessage}</ErrorText>
           <Button {...deviceButtonProps} />
           <Button
             variant="secondary"

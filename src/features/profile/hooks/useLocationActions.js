@@ -2,30 +2,36 @@ import { useState } from 'react';
 
 import { useAction } from '../../../hooks/useAction';
 import { DeviceError } from '../../../services/DeviceError';
-import { showError } from '../../../store/snackbarStore';
+import { getErrorMessage } from '../../../utils/errors';
 import { useLocationStore } from '../store/useLocationStore';
 
-/** The two ways to set a location. `deviceError` says why the phone gave none. */
+/**
+ * The two ways to set a location. `deviceError` says why the phone returned no
+ * position, and `saveErrorMessage` why its position was not saved.
+ */
 export function useLocationActions({ onSaved }) {
   const { locateDevice, selectCity } = useLocationStore.getState();
   const [deviceError, setDeviceError] = useState(null);
+  const [saveError, setSaveError] = useState(null);
 
   const deviceAction = useAction(
     async () => {
+      setSaveError(null);
       await locateDevice();
       setDeviceError(null);
       onSaved();
     },
     {
-      onError: (error, options) =>
+      onError: error =>
         error instanceof DeviceError
           ? setDeviceError(error)
-          : showError(error, options),
+          : setSaveError(error),
     },
   );
 
   return {
     deviceError,
+    saveErrorMessage: saveError && getErrorMessage(saveError),
     isLocating: deviceAction.isPending,
     locateDevice: () => deviceAction.run(),
     selectCity: async city => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormScreen } from '../../../components/common';
+import { Button, ErrorText, FormScreen } from '../../../components/common';
 import { useCurrentUser } from '../../../store/sessionStore';
 import { showSnackbar } from '../../../store/snackbarStore';
 import { CitySearch } from '../components/CitySearch';
@@ -31,6 +31,7 @@ export function EditLocationScreen({ navigation }) {
         loading={location.isLocating}
         onPress={location.locateDevice}
       />
+      <ErrorText align="center">{location.saveErrorMessage}</ErrorText>
       <LocationErrorBanner error={location.deviceError} />
       <CitySearch onSelect={location.selectCity} />
     </FormScreen>
