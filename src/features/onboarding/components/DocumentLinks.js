@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.ms,
     paddingHorizontal: spacing.md,
   },
   link: {

@@ -1,16 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, Screen } from '../../../components/common';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScrollEdge,
+  useScrollEdges,
+} from '../../../components/common';
 import { spacing } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 /** The state of a submitted verification, above its one action. */
 export function VerificationStatus({ header, action, ...content }) {
+  const { isOverflowing, scrollProps } = useScrollEdges();
   useAnnouncement(content.title);
   return (
     <Screen>
       {header}
-      <EmptyState {...content} />
+      <EmptyState {...content} scrollProps={scrollProps} />
+      <ScrollEdge isVisible={isOverflowing} />
       <View style={styles.footer}>
         <Button {...action} />
       </View>

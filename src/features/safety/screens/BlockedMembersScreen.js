@@ -20,6 +20,7 @@ import { useLoader } from '../../../hooks/useLoader';
 import { formatDate } from '../../../i18n/format';
 import { useSafetyStore } from '../store/useSafetyStore';
 
+/** The avatar is an initial, because the API returns no photo of a blocked member. */
 function BlockRow({ block: { user, createdAt }, onUnblock }) {
   const { t } = useTranslation();
   const name = user.firstName || t('common.deletedMember');

@@ -90,5 +90,5 @@ export function FormerMatchesScreen() {
 }
 
 const styles = StyleSheet.create({
-  intro: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  intro: { padding: spacing.md, paddingTop: spacing.sm },
 });

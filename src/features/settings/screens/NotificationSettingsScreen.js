@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   Banner,
@@ -9,7 +9,7 @@ import {
   Screen,
   ScreenHeader,
   ScreenState,
-  SkeletonList,
+  Skeleton,
   SwitchRow,
 } from '../../../components/common';
 import { sizes, spacing } from '../../../constants/theme';
@@ -52,6 +52,24 @@ function PermissionBanner({ permission, onChange }) {
   );
 }
 
+function PreferencesSkeleton() {
+  return (
+    <View style={styles.content}>
+      <ListGroup>
+        {Object.keys(ICON_BY_CATEGORY).map(category => (
+          <View key={category} style={styles.skeletonRow}>
+            <Skeleton width={sizes.chip} height={sizes.chip} />
+            <View style={styles.skeletonLines}>
+              <Skeleton width="35%" height={spacing.md} />
+              <Skeleton width="70%" height={spacing.ms} />
+            </View>
+          </View>
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const { notifications, push } = useServices();
@@ -78,7 +96,7 @@ export function NotificationSettingsScreen() {
       <ScreenState
         request={request}
         hasContent={notificationPreferences !== null}
-        skeleton={<SkeletonList rowCount={1} rowHeight={3 * sizes.button} />}
+        skeleton={<PreferencesSkeleton />}
       >
         <ScrollView contentContainerStyle={styles.content}>
           {permission && permission !== 'granted' && (
@@ -123,4 +141,12 @@ export function NotificationSettingsScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
+  skeletonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    height: sizes.button,
+    paddingHorizontal: spacing.md,
+  },
+  skeletonLines: { flex: 1, gap: spacing.xs },
 });
